@@ -1,0 +1,126 @@
+/** Which folders each folder may import. See docs/architecture.md. */
+const MAY_IMPORT = {
+  routers: ["screens", "components", "hooks", "theme"],
+  screens: ["components", "hooks", "redux", "domain", "theme", "utils"],
+  components: ["domain", "theme", "utils"],
+  hooks: ["redux", "platform", "domain", "theme", "utils"],
+  redux: ["platform", "domain", "utils"],
+  platform: ["domain"],
+  domain: [],
+  theme: [],
+  locales: [],
+  utils: [],
+  server: ["domain"],
+};
+const FOLDERS = [...Object.keys(MAY_IMPORT), "web", "scripts", "e2e"];
+
+const DEVICE_LIBRARIES = [
+  "@bam.tech/*",
+  "@dr.pogodin/*",
+  "@invertase/*",
+  "@react-native-async-storage/*",
+  "@react-native-clipboard/*",
+  "@react-native-community/netinfo",
+  "@react-native-documents/*",
+  "@react-native-google-signin/*",
+  "@react-native-ml-kit/*",
+  "axios",
+  "react-native-image-picker",
+  "react-native-keychain",
+  "react-native-localize",
+  "react-native-permissions",
+  "react-native-share",
+];
+const deviceLibraries = { group: DEVICE_LIBRARIES, message: "Only platform/ uses this library." };
+const NOT_IN_HERMES = ["Buffer", "TextDecoder", "structuredClone", "window", "document", "crypto"];
+
+const oneWay = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+  target: `./${folder}`,
+  from: FOLDERS.filter(other => other !== folder && !allowed.includes(other)).map(
+    other => `./${other}`,
+  ),
+  message: `${folder}/ may import only: ${allowed.join(", ") || "itself"}.`,
+}));
+
+module.exports = {
+  root: true,
+  extends: "@react-native",
+  plugins: ["import"],
+  ignorePatterns: ["dist", "android", "ios", "test-results"],
+  settings: {
+    "import/resolver": { node: { extensions: [".ts", ".tsx", ".js", ".json"] } },
+  },
+  rules: {
+    "import/no-restricted-paths": ["error", { zones: oneWay }],
+    quotes: "off",
+    "no-void": ["error", { allowAsStatement: true }],
+  },
+  overrides: [
+    {
+      files: ["*.ts", "*.tsx"],
+      rules: {
+        "@typescript-eslint/no-explicit-any": "error",
+        "@typescript-eslint/explicit-module-boundary-types": "error",
+      },
+    },
+    {
+      files: ["App.tsx", ...Object.keys(MAY_IMPORT).map(folder => `${folder}/**`)],
+      excludedFiles: ["server/**", "*.web.ts", "*.web.tsx"],
+      rules: { "no-restricted-globals": ["error", ...NOT_IN_HERMES] },
+    },
+    {
+      files: ["{routers,screens,components,hooks,redux,theme,utils}/**"],
+      rules: {
+        "no-restricted-imports": [
+          "error",
+          {
+            patterns: [
+              deviceLibraries,
+              {
+                group: ["**/platform/*/*", "!**/platform/*/types"],
+                message: "Use the interface; App.tsx chooses the adapter.",
+              },
+            ],
+          },
+        ],
+      },
+    },
+    {
+      files: ["screens/**"],
+      rules: {
+        "no-restricted-syntax": [
+          "error",
+          {
+            selector: "ImportDeclaration[source.value=/^\\.(?!.*components).*Screen$/]",
+            message: "A screen never imports another screen.",
+          },
+        ],
+      },
+    },
+    {
+      files: ["domain/**"],
+      rules: {
+        "no-restricted-imports": [
+          "error",
+          { patterns: [deviceLibraries, { group: ["react*", "@react*", "node:*", "i18next"] }] },
+        ],
+        "no-restricted-properties": [
+          "error",
+          { object: "Math", property: "random" },
+          { object: "Date", property: "now" },
+        ],
+      },
+    },
+    { files: ["web/**", "e2e/**", "scripts/**", "*.web.ts"], env: { browser: true, node: true } },
+    {
+      files: ["**/__tests__/**", "e2e/**"],
+      env: { node: true, jest: true },
+      rules: {
+        "@typescript-eslint/explicit-module-boundary-types": "off",
+        "import/no-restricted-paths": "off",
+        "no-restricted-globals": "off",
+        "no-restricted-imports": "off",
+      },
+    },
+  ],
+};

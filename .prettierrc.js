@@ -1,0 +1,5 @@
+module.exports = {
+  arrowParens: "avoid",
+  trailingComma: "all",
+  printWidth: 100,
+};

@@ -1,0 +1,16 @@
+import { z } from "zod";
+import { idSchema, instantSchema } from "./fields";
+import { namedColorSchema } from "./paletteColor";
+
+export const ideasSchema = z.object({
+  analysisId: idSchema,
+  makeup: z.array(namedColorSchema).max(30),
+  hair: z.array(namedColorSchema).max(30),
+  outfits: z
+    .array(z.object({ title: z.string().max(200), itemIds: z.array(idSchema).max(10) }))
+    .max(5),
+  tips: z.array(z.string().max(1000)).max(20),
+  generatedAt: instantSchema,
+});
+
+export type IdeasCache = z.infer<typeof ideasSchema>;

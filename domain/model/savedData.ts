@@ -1,0 +1,24 @@
+import { z } from "zod";
+import { analysisSchema } from "./analysis";
+import { capsuleItemSchema, itemDraftSchema } from "./capsuleItem";
+import { ideasSchema } from "./ideas";
+import { paletteColorSchema } from "./paletteColor";
+import { profileSchema } from "./profile";
+import { shopPrefsSchema } from "./shopPrefs";
+
+/** The format of saved state and of backup files. */
+export const FORMAT_VERSION = 1;
+
+export const savedDataSchema = z.object({
+  profile: profileSchema.nullable(),
+  analyses: z.array(analysisSchema),
+  paletteColors: z.array(paletteColorSchema),
+  items: z.array(capsuleItemSchema),
+  itemDraft: itemDraftSchema.nullable(),
+  ideas: z.array(ideasSchema),
+  shops: shopPrefsSchema,
+  /** Whether each collapsible that the user has touched is open. */
+  folds: z.record(z.string().max(100), z.boolean()),
+});
+
+export type SavedData = z.infer<typeof savedDataSchema>;

@@ -1,0 +1,36 @@
+export const SEASONS = ["spring", "summer", "autumn", "winter"] as const;
+export type Season = (typeof SEASONS)[number];
+
+/** A ring: each subtype neighbors the ones beside it, and the last neighbors the first. */
+export const SUBTYPES = [
+  "Bright Spring",
+  "True Spring",
+  "Light Spring",
+  "Light Summer",
+  "True Summer",
+  "Soft Summer",
+  "Soft Autumn",
+  "True Autumn",
+  "Deep Autumn",
+  "Deep Winter",
+  "True Winter",
+  "Bright Winter",
+] as const;
+export type Subtype = (typeof SUBTYPES)[number];
+
+export function seasonOf(subtype: Subtype): Season {
+  return SEASONS[Math.floor(SUBTYPES.indexOf(subtype) / 3)];
+}
+
+export const UNDERTONES = ["warm", "cool", "neutral"] as const;
+export type Undertone = (typeof UNDERTONES)[number];
+
+export const CONTRASTS = ["low", "medium", "high"] as const;
+export type Contrast = (typeof CONTRASTS)[number];
+
+/** A typical lightness gap between hair and skin, in L*, for each contrast level. */
+export const TYPICAL_CONTRAST_GAP: Record<Contrast, number> = { low: 15, medium: 35, high: 55 };
+
+export function contrastOf(gap: number): Contrast {
+  return gap < 25 ? "low" : gap < 45 ? "medium" : "high";
+}

@@ -1,0 +1,29 @@
+const shared = {
+  transform: { "\\.[cm]?[jt]sx?$": "babel-jest" },
+  modulePathIgnorePatterns: ["<rootDir>/dist"],
+};
+
+module.exports = {
+  testTimeout: 30000,
+  projects: [
+    {
+      ...shared,
+      displayName: "logic",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/{domain,redux,server,theme,locales,utils,scripts}/**/*.test.ts"],
+      transformIgnorePatterns: ["node_modules/(?!(culori|jose|cookie|content-disposition)/)"],
+      setupFiles: ["<rootDir>/__tests__/seedProperties.js"],
+    },
+    {
+      ...shared,
+      displayName: "phone",
+      preset: "@react-native/jest-preset",
+      resolver: "react-native-worklets/jest/resolver.js",
+      testMatch: ["<rootDir>/{__tests__,platform,components}/**/*.test.{ts,tsx}"],
+      transformIgnorePatterns: [
+        "node_modules/(?!(@?react-native[^/]*|@react-navigation|@dr.pogodin|@bam.tech|@invertase|@reduxjs|immer|react-redux|culori|axios|standard-navigation)/)",
+      ],
+      setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+    },
+  ],
+};

@@ -1,0 +1,16 @@
+import type { Pixels } from "../../domain/color/pixels";
+
+/** A temporary, upright sRGB JPEG with no metadata. `PhotoPicker.discard` removes it. */
+export interface Jpeg {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+/** Each method rejects with a `PhotoError` that names the cause. */
+export interface Images {
+  /** Shrinks the long edge to `longEdge`, and never enlarges. */
+  resize(uri: string, longEdge: number): Promise<Jpeg>;
+  readPixels(jpeg: Jpeg): Promise<Pixels>;
+  readBase64(jpeg: Jpeg): Promise<string>;
+}

@@ -1,0 +1,36 @@
+import type { Message } from "../domain/message";
+import type { Backend } from "./backend/types";
+import type { Clipboard } from "./clipboard/types";
+import type { FaceDetector } from "./faces/types";
+import type { Files } from "./files/types";
+import type { IdentityProviders } from "./identity/types";
+import type { Images } from "./images/types";
+import type { ItemPhotos } from "./itemPhotos/types";
+import type { Links } from "./links/types";
+import type { DeviceLocale } from "./locale/types";
+import type { Network } from "./network/types";
+import type { PhotoPicker } from "./picker/types";
+import type { KeyValueStore } from "./storage/types";
+import type { TokenStore } from "./tokens/types";
+
+/** Everything outside pure code that hooks and thunks may use. */
+export interface Services {
+  storage: KeyValueStore;
+  picker: PhotoPicker;
+  images: Images;
+  faces: FaceDetector;
+  itemPhotos: ItemPhotos;
+  files: Files;
+  clipboard: Clipboard;
+  links: Links;
+  network: Network;
+  locale: DeviceLocale;
+  tokens: TokenStore;
+  identity: IdentityProviders;
+  backend: Backend;
+  /** The time, as an ISO string. */
+  now(): string;
+  newId(): string;
+  say(text: Message): string;
+  toast(text: Message, kind: "error" | "info"): void;
+}
