@@ -12,7 +12,7 @@ export function ramp(value: number, from: number, to: number): number {
 }
 
 /** The first of the items with the lowest cost. The list must not be empty. */
-export function minBy<T>(items: readonly T[], cost: (item: T) => number): T {
+export function minBy<T>(items: readonly T[], cost: (item: T, index: number) => number): T {
   const costs = items.map(cost);
   return items[costs.indexOf(Math.min(...costs))];
 }

@@ -2,6 +2,8 @@
 export const PHOTO_ERRORS = [
   "noFace",
   "severalFaces",
+  "faceHidden",
+  "faceTooSmall",
   "detectionFailed",
   "emptyFile",
   "notAPicture",

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { CATEGORIES } from "./categories";
 import { hexSchema, idSchema, instantSchema } from "./fields";
+import { GROUPS } from "./paletteColor";
 
 export const STATUSES = ["unset", "owned", "wishlist", "skipped"] as const;
 export type Status = (typeof STATUSES)[number];
@@ -13,9 +14,13 @@ export const capsuleItemSchema = z.object({
   analysisId: idSchema,
   origin: z.enum(["suggested", "user"]),
   name: z.string().min(1).max(120),
+  /** The template that a suggestion came from, and the word to search shops for. */
+  design: z.string().max(100).nullable(),
+  noun: z.string().max(100).nullable(),
   category: z.enum(CATEGORIES),
   colorHex: hexSchema,
   colorName: z.string().max(100),
+  colorGroup: z.enum(GROUPS).nullable(),
   material: z.string().max(100).nullable(),
   vegan: z.boolean(),
   status: z.enum(STATUSES),
@@ -28,9 +33,9 @@ export type CapsuleItem = z.infer<typeof capsuleItemSchema>;
 
 /** The Add own item form as it was left, in case the system ends the app behind the camera. */
 export const itemDraftSchema = z.object({
-  name: z.string().max(1000),
+  name: z.string(),
   category: z.enum(CATEGORIES),
-  hex: z.string().max(100),
+  hex: z.string(),
 });
 
 export type ItemDraft = z.infer<typeof itemDraftSchema>;

@@ -4,7 +4,9 @@ import { namedColorSchema } from "./paletteColor";
 
 export const ideasSchema = z.object({
   analysisId: idSchema,
-  makeup: z.array(namedColorSchema).max(30),
+  makeup: z
+    .array(namedColorSchema.extend({ product: z.enum(["lipstick", "blush", "eyeshadow"]) }))
+    .max(30),
   hair: z.array(namedColorSchema).max(30),
   outfits: z
     .array(z.object({ title: z.string().max(200), itemIds: z.array(idSchema).max(10) }))

@@ -1,10 +1,49 @@
 import { z } from "zod";
+import { idSchema } from "./fields";
+
+/** Legal ASCII https, with `{query}` somewhere after a plain host name. */
+export const urlTemplateSchema = z
+  .string()
+  .max(2000)
+  .regex(
+    /^https:\/\/[a-z0-9-]+(\.[a-z0-9-]+)+(:\d+)?\/(?:[\w\-.~:/?#@!$&'()*+,;=]|%[0-9A-Fa-f]{2}|\{query\})*$/,
+  )
+  .includes("{query}");
+
+export const SPACE_STYLES = ["%20", "+", "-", "_"] as const;
+export const CONDITIONS = ["all", "new", "secondhand"] as const;
+export type Condition = (typeof CONDITIONS)[number];
+
+export const MAX_SHOP_NAME = 40;
+export const MAX_OWN_SHOPS = 100;
+
+export const ownShopSchema = z.object({
+  id: idSchema,
+  name: z
+    .string()
+    .min(1)
+    .max(2 * MAX_SHOP_NAME),
+  kind: z.enum(["new", "secondhand", "beauty"]),
+  searchUrlTemplate: urlTemplateSchema,
+  spaceAs: z.enum(SPACE_STYLES),
+});
 
 export const shopPrefsSchema = z.object({
   /** An ISO 3166 code, or null to follow the device's locale. */
   country: z.string().length(2).nullable(),
+  condition: z.enum(CONDITIONS),
+  pinned: z.array(idSchema).max(500),
+  hidden: z.array(idSchema).max(500),
+  own: z.array(ownShopSchema).max(MAX_OWN_SHOPS),
 });
 
+export type OwnShop = z.infer<typeof ownShopSchema>;
 export type ShopPrefs = z.infer<typeof shopPrefsSchema>;
 
-export const DEFAULT_SHOP_PREFS: ShopPrefs = { country: null };
+export const DEFAULT_SHOP_PREFS: ShopPrefs = {
+  country: null,
+  condition: "all",
+  pinned: [],
+  hidden: [],
+  own: [],
+};

@@ -1,7 +1,7 @@
 export type OpenedFile =
   { kind: "opened"; text: string } | { kind: "cancelled" } | { kind: "tooLarge" };
 
-/** Files that leave or enter the app by the user's own hand. No temporary copy stays behind. */
+/** Files that leave or enter the app by the user's own hand. */
 export interface Files {
   /** Lets the user choose where a JSON file goes. Resolves false if they cancel. */
   saveJson(name: string, text: string): Promise<boolean>;

@@ -11,5 +11,6 @@ export interface IdentityProviders {
   isConfigured(provider: Provider): boolean;
   /** Resolves null if the user closes the sheet. */
   requestToken(provider: Provider): Promise<ProviderToken | null>;
-  signOut(): Promise<void>;
+  /** With `revoke`, also withdraws the app from the provider where that is possible. */
+  signOut(revoke: boolean): Promise<void>;
 }

@@ -7,7 +7,7 @@ export type PickResult =
   | { kind: "unavailable" };
 
 export interface PhotoPicker {
-  /** A second call while the picker is open resolves as cancelled. Rejects with a `PhotoError`. */
+  /** Rejects with a `PhotoError`. */
   pick(source: PhotoSource): Promise<PickResult>;
   /** Resolves false where an app cannot open the system's settings, as in a browser. */
   openSettings(): Promise<boolean>;

@@ -1,0 +1,76 @@
+import { band, luminance } from "../color/linear";
+import { lightAt } from "../color/pixels";
+import type { Pixels, Point } from "../color/pixels";
+import { minBy } from "../numbers";
+import { centerOf, contains } from "./face";
+import type { Face, Outline } from "./face";
+import { boundsOf, sampleBox } from "./samples";
+import type { Sample } from "./samples";
+
+/** In face units: an adult iris is about 11.7 mm across, and the eyes are about 63 mm apart. */
+const IRIS_RADIUS = 0.093;
+/** The upper lid hides more of the iris than the lower does. */
+const IRIS_RISE = 0.01;
+const SEARCH_STEP = 0.016;
+
+/** Offsets in iris radii, and how much a bright pixel there speaks against an iris. */
+const PROBES = [
+  ...[-0.7, -0.35, 0, 0.35, 0.7].flatMap(x => [-0.3, 0.1, 0.5].map(y => ({ x, y, weight: 1 }))),
+  ...[-1.5, -1.25, 1.25, 1.5].flatMap(x => [0, 0.3].map(y => ({ x, y, weight: -1.5 }))),
+];
+
+export interface EyeSamples {
+  iris: Sample[];
+  white: Sample[];
+  /** The gap between the lids, in face units. */
+  opening: number;
+}
+
+/** No detector reports the iris, so it is found as a dark disc with white on either side. */
+function findIris(pixels: Pixels, face: Face, expected: Point): Point {
+  const candidates = Array.from({ length: 63 }, (_, i) => ({
+    x: expected.x + ((i % 9) - 4) * SEARCH_STEP,
+    y: expected.y + (Math.floor(i / 9) - 3) * SEARCH_STEP,
+  }));
+  const costs = candidates.map(center =>
+    PROBES.reduce((sum, probe) => {
+      const at = face.toImage(center.x + probe.x * IRIS_RADIUS, center.y + probe.y * IRIS_RADIUS);
+      const light = lightAt(pixels, at.x, at.y);
+      return sum + (light ? probe.weight * Math.sqrt(luminance(light)) : 0);
+    }, 0),
+  );
+  // Lashes can pass for an iris, so a spot far from the outline's middle must be much better.
+  const range = Math.max(...costs) - Math.min(...costs);
+  const doubt = ({ x, y }: Point): number =>
+    ((x - expected.x) / 0.12) ** 2 + ((y - expected.y) / 0.09) ** 2;
+  return minBy(candidates, (center, i) => costs[i] + range * doubt(center));
+}
+
+function sampleEye(pixels: Pixels, face: Face, outline: Outline): EyeSamples {
+  const middle = face.toFace(centerOf(outline));
+  const center = findIris(pixels, face, { x: middle.x, y: middle.y - IRIS_RISE });
+  // An outline can sit a few pixels high or low, most of all on a tilted head.
+  const slip = center.y + IRIS_RISE - middle.y;
+  const lids = outline.map(face.toFace).map(({ x, y }) => face.toImage(x, y + slip));
+  const ring: Sample[] = [];
+  const beside: Sample[] = [];
+  const box = boundsOf(face, lids);
+  sampleBox(pixels, face, box, 0.014).forEach(sample => {
+    const { x, y } = face.toFace(sample);
+    const radii = Math.hypot(x - center.x, y - center.y) / IRIS_RADIUS;
+    const isIris = radii > 0.45 && radii < 0.78 && y > center.y - 0.02;
+    if ((isIris || radii > 1.1) && contains(lids, sample.x, sample.y)) {
+      (isIris ? ring : beside).push(sample);
+    }
+  });
+  return { iris: ring, white: band(beside, luminance, 0.7, 0.97), opening: box.bottom - box.top };
+}
+
+export function sampleEyes(pixels: Pixels, face: Face): EyeSamples {
+  const [one, other] = face.eyes.map(eye => sampleEye(pixels, face, eye));
+  return {
+    iris: band([...one.iris, ...other.iris], luminance, 0.2, 0.65),
+    white: [...one.white, ...other.white],
+    opening: (one.opening + other.opening) / 2,
+  };
+}

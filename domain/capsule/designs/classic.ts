@@ -1,0 +1,55 @@
+import type { DesignTable } from "../design";
+
+export const CLASSIC: DesignTable = {
+  top: [
+    ["poplin shirt", "shirt", "cotton", ["work"]],
+    ["cable-knit sweater", "sweater", "lambswool", ["casual", "work"]],
+    ["Breton top", "top", "cotton", ["casual", "travel"]],
+    ["piqué polo", "polo", "cotton", ["casual", "active"]],
+    ["V-neck sweater", "sweater", "cashmere", ["work", "travel"]],
+    ["tie-neck blouse", "blouse", "silk", ["work", "evening"], "women"],
+    ["boat-neck top", "top", "viscose", ["work", "evening"], "women"],
+    ["twinset cardigan", "cardigan", "merino", ["work"], "women"],
+    ["spread-collar shirt", "shirt", "cotton", ["work", "evening"], "men"],
+    ["shawl-collar cardigan", "cardigan", "lambswool", ["casual"], "men"],
+    ["pinstripe shirt", "shirt", "cotton", ["work"], "men"],
+  ],
+  bottom: [
+    ["tailored pants", "pants", "wool", ["work", "evening"]],
+    ["pressed chinos", "chinos", "cotton", ["casual", "travel"]],
+    ["Bermuda shorts", "shorts", "cotton", ["casual", "travel"]],
+    ["pencil skirt", "skirt", "wool", ["work"], "women"],
+    ["pleated skirt", "skirt", "viscose", ["work", "evening"], "women"],
+    ["pleated pants", "pants", "wool", ["work", "evening"], "men"],
+    ["five-pocket pants", "pants", "cotton", ["casual"], "men"],
+  ],
+  dress: [
+    ["sheath dress", "dress", "wool", ["work", "evening"], "women"],
+    ["shirt dress", "dress", "cotton", ["casual", "work", "travel"], "women"],
+    ["fit-and-flare dress", "dress", "silk", ["evening"], "women"],
+    ["notch-lapel suit", "suit", "wool", ["work"], "men"],
+    ["three-piece suit", "suit", "wool", ["evening"], "men"],
+    ["herringbone suit", "suit", "wool", ["work", "travel"], "men"],
+  ],
+  outerwear: [
+    ["trench coat", "trench", "cotton", ["work", "travel"]],
+    ["double-breasted blazer", "blazer", "wool", ["work", "evening"]],
+    ["tailored overcoat", "coat", "wool", ["work", "evening"]],
+    ["barn jacket", "jacket", "cotton", ["casual", "travel"]],
+  ],
+  shoes: [
+    ["penny loafers", "loafers", "leather", ["work", "casual"]],
+    ["tennis sneakers", "sneakers", "leather", ["casual", "active", "travel"]],
+    ["mid-heel pumps", "heels", "leather", ["work", "evening"], "women"],
+    ["riding boots", "boots", "leather", ["casual"], "women"],
+    ["derby shoes", "shoes", "leather", ["work", "evening"], "men"],
+    ["chukka boots", "boots", "suede", ["casual", "travel"], "men"],
+  ],
+  accessory: [
+    ["slim belt", "belt", "leather", ["work", "casual"]],
+    ["square scarf", "scarf", "silk", ["work", "evening"], "women"],
+    ["top-handle bag", "bag", "leather", ["work"], "women"],
+    ["striped tie", "tie", "silk", ["work", "evening"], "men"],
+    ["fringed scarf", "scarf", "lambswool", ["casual", "travel"], "men"],
+  ],
+};

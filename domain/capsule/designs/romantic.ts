@@ -1,0 +1,55 @@
+import type { DesignTable } from "../design";
+
+export const ROMANTIC: DesignTable = {
+  top: [
+    ["pointelle cardigan", "cardigan", "cotton", ["casual", "work"], "women"],
+    ["ruffle blouse", "blouse", "silk", ["work", "evening"], "women"],
+    ["wrap top", "top", "viscose", ["work", "active"], "women"],
+    ["puff-sleeve blouse", "blouse", "cotton", ["casual", "work"], "women"],
+    ["lace camisole", "camisole", "viscose", ["evening"], "women"],
+    ["embroidered shirt", "shirt", "linen", ["casual", "travel"]],
+    ["brushed sweater", "sweater", "cashmere", ["casual", "travel"]],
+    ["floral shirt", "shirt", "lyocell", ["evening", "casual"]],
+    ["band-collar shirt", "shirt", "linen", ["work", "travel"], "men"],
+    ["draped open-collar shirt", "shirt", "silk", ["evening"], "men"],
+    ["knitted polo", "polo", "cotton", ["work", "active"], "men"],
+    ["soft belted cardigan", "cardigan", "merino", ["casual"], "men"],
+  ],
+  bottom: [
+    ["high-waist pleated pants", "pants", "lyocell", ["work", "travel"]],
+    ["velvet pants", "pants", "cotton", ["evening"]],
+    ["tiered midi skirt", "skirt", "cotton", ["casual", "travel"], "women"],
+    ["bias-cut skirt", "skirt", "silk", ["evening", "work"], "women"],
+    ["paper-bag shorts", "shorts", "linen", ["casual", "active"], "women"],
+    ["cuffed soft pants", "pants", "linen", ["casual", "travel"], "men"],
+    ["pleated shorts", "shorts", "linen", ["casual", "active"], "men"],
+  ],
+  dress: [
+    ["wrap dress", "dress", "viscose", ["work", "evening"], "women"],
+    ["tea dress", "dress", "viscose", ["casual", "travel"], "women"],
+    ["lace dress", "dress", "cotton", ["evening"], "women"],
+    ["velvet suit", "suit", "cotton", ["evening"], "men"],
+    ["soft double-breasted suit", "suit", "linen", ["work", "travel"], "men"],
+    ["shawl-lapel suit", "suit", "wool", ["evening", "work"], "men"],
+  ],
+  outerwear: [
+    ["belted wrap coat", "coat", "wool", ["work", "evening"]],
+    ["velvet blazer", "blazer", "cotton", ["evening"]],
+    ["embroidered jacket", "jacket", "cotton", ["casual"]],
+    ["flowing duster coat", "coat", "lyocell", ["travel", "work"]],
+  ],
+  shoes: [
+    ["tassel loafers", "loafers", "suede", ["work", "evening"]],
+    ["rope-sole espadrilles", "espadrilles", "canvas", ["casual", "travel"]],
+    ["ballet flats", "flats", "leather", ["work", "casual", "travel"], "women"],
+    ["slingback heels", "heels", "suede", ["evening"], "women"],
+    ["button boots", "boots", "suede", ["evening", "casual"], "men"],
+    ["woven slip-on shoes", "shoes", "leather", ["casual", "travel"], "men"],
+  ],
+  accessory: [
+    ["floral scarf", "scarf", "silk", ["work", "evening"]],
+    ["wide-brim hat", "hat", "straw", ["travel", "casual"]],
+    ["clutch bag", "bag", "recycled polyester", ["evening"], "women"],
+    ["paisley tie", "tie", "silk", ["evening", "work"], "men"],
+  ],
+};

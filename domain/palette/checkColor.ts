@@ -1,0 +1,101 @@
+import { deltaE, toLab, toOklch } from "../color/convert";
+import type { Lab } from "../color/convert";
+import { message } from "../message";
+import type { Message } from "../message";
+import type { NamedColor } from "../model/paletteColor";
+import { seasonOf } from "../model/seasons";
+import { minBy } from "../numbers";
+import { keepAway } from "./extras";
+import { allColors } from "./makePalette";
+import type { Palette } from "./makePalette";
+import { isNeutral } from "./pairings";
+import { shadesOf } from "./shades";
+
+export type Verdict = "great" | "good" | "away";
+
+export interface ColorCheck {
+  verdict: Verdict;
+  reason: Message;
+  nearest: NamedColor;
+}
+
+/** In CIEDE2000 from the season's range. Below 4, two fabrics pass for one dye lot. */
+const GREAT = 4;
+const GOOD = 7.5;
+
+/** Three points on the way between two colors, turning through the hues rather than through gray. */
+function between(a: Lab, b: Lab): Lab[] {
+  return [0.25, 0.5, 0.75].map(share => {
+    const mix = (from: number, to: number): number => from + (to - from) * share;
+    const chroma = mix(Math.hypot(a.a, a.b), Math.hypot(b.a, b.b));
+    const scale = Math.min(1.15, chroma / (Math.hypot(mix(a.a, b.a), mix(a.b, b.b)) || 1));
+    return { mode: "lab65", l: mix(a.l, b.l), a: mix(a.a, b.a) * scale, b: mix(a.b, b.b) * scale };
+  });
+}
+
+/** The season's whole range: every color, its shades, and the way to its closest neighbors. */
+function rangeOf(palette: Palette): Lab[] {
+  const colors = allColors(palette).map(({ hex }) => ({ hex, lab: toLab(hex) }));
+  const neighbors = (pool: Lab[]): Lab[] =>
+    pool.flatMap(lab =>
+      pool
+        .map(other => ({ other, gap: deltaE(lab, other) }))
+        .sort((a, b) => a.gap - b.gap)
+        .slice(1, 3)
+        .flatMap(({ other }) => between(lab, other)),
+    );
+  const labs = colors.map(({ lab }) => lab);
+  return [
+    ...colors.flatMap(({ hex }) => shadesOf(palette, hex).map(toLab)),
+    ...neighbors(labs),
+    ...neighbors(labs.slice(0, palette.colors.length)),
+  ];
+}
+
+/** The one or two ways in which a color most differs from the nearest point of the range. */
+function differences(palette: Palette, color: Lab, inRange: Lab): Message[] {
+  const chroma = Math.hypot(color.a, color.b);
+  const rangeChroma = Math.hypot(inRange.a, inRange.b);
+  const scale = 1 + 0.045 * Math.min(chroma, rangeChroma);
+  // With chroma set equal, what is left of the gap is hue. Warm lies toward yellow-orange.
+  const equal = chroma > 8 && rangeChroma > 8 ? rangeChroma / chroma : 1;
+  const warmer = 0.25 * (color.a * equal - inRange.a) + (color.b * equal - inRange.b);
+  // A hue that is off in the season's own direction is not its fault to name.
+  const isWarmSeason = ["spring", "autumn"].includes(seasonOf(palette.subtype));
+  const temperature = (warmer > 0 === isWarmSeason ? 0.3 : 1) * (warmer / Math.sqrt(scale));
+  const ways = [
+    { size: temperature, words: ["warmer", "cooler"] },
+    { size: (chroma - rangeChroma) / scale, words: ["brighter", "softer"] },
+    { size: color.l - inRange.l, words: ["lighter", "deeper"] },
+  ].sort((a, b) => Math.abs(b.size) - Math.abs(a.size));
+  return ways
+    .filter(({ size }, i) => i === 0 || (i === 1 && Math.abs(size) > Math.abs(ways[0].size) / 2))
+    .map(({ size, words }) => message(`palette.check.way.${words[size > 0 ? 0 : 1]}`));
+}
+
+/** Builds the range once, for checking many colors against one palette. */
+export function colorChecker(palette: Palette): (hex: string) => ColorCheck {
+  const range = rangeOf(palette);
+  const hard = keepAway(palette).map(({ avoid }) => toLab(avoid.hex));
+  return hex => {
+    const color = toLab(hex);
+    const inRange = minBy(range, lab => deltaE(color, lab));
+    const gap = deltaE(color, inRange);
+    const isHard = hard.some(lab => deltaE(color, lab) < gap * 0.75);
+    const verdict = isHard || gap > GOOD ? "away" : gap > GREAT ? "good" : "great";
+    const [first, second] = differences(palette, color, inRange);
+    const how = second ? message("palette.check.both", { first, second }) : first;
+    // Someone holding a colorful garment wants a color in its place, not the nearest gray.
+    const isColorful = toOklch(hex).c > 7;
+    return {
+      verdict,
+      reason: message(`palette.check.reason.${verdict}`, { how }),
+      nearest: minBy(
+        allColors(palette),
+        own =>
+          deltaE(color, own.hex) +
+          (isColorful && gap > GOOD && isNeutral(palette, own.hex) ? 5 : 0),
+      ),
+    };
+  };
+}

@@ -1,0 +1,4 @@
+import NativeClipboard from "@react-native-clipboard/clipboard";
+import type { Clipboard } from "./types";
+
+export const clipboard: Clipboard = { copy: async text => NativeClipboard.setString(text) };

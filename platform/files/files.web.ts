@@ -1,0 +1,30 @@
+import { toByteArray } from "base64-js";
+import { chooseFile } from "../chooseFile.web";
+import type { Files } from "./types";
+
+function download(file: File): void {
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement("a"), { href, download: file.name }).click();
+  setTimeout(() => URL.revokeObjectURL(href));
+}
+
+export const files: Files = {
+  async saveJson(name, text) {
+    download(new File([text], name, { type: "application/json" }));
+    return true;
+  },
+
+  async openText(maxBytes) {
+    const file = await chooseFile("");
+    if (!file) {
+      return { kind: "cancelled" };
+    }
+    return file.size > maxBytes
+      ? { kind: "tooLarge" }
+      : { kind: "opened", text: await file.text() };
+  },
+
+  async sharePng(name, base64) {
+    download(new File([new Uint8Array(toByteArray(base64))], name, { type: "image/png" }));
+  },
+};

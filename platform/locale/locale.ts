@@ -1,0 +1,4 @@
+import { getCountry } from "react-native-localize";
+import type { DeviceLocale } from "./types";
+
+export const locale: DeviceLocale = { country: () => getCountry() || null };
