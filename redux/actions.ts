@@ -1,0 +1,19 @@
+import { createAction } from "@reduxjs/toolkit";
+import type { CompleteAnalysis } from "../domain/model/analysis";
+import type { PaletteColor } from "../domain/model/paletteColor";
+import type { SavedData } from "../domain/model/savedData";
+
+// Each of these changes several slices at once, so no save can fall between the changes.
+
+/** Adds the analysis, or replaces the row with its id, and makes it active. */
+export const analysisCompleted = createAction<{
+  analysis: CompleteAnalysis;
+  colors: PaletteColor[];
+}>("analysis/completed");
+
+export const analysisDeleted = createAction<{ id: string; nextActiveId: string | null }>(
+  "analysis/deleted",
+);
+
+/** A restored backup, or null for Delete all data. */
+export const dataReplaced = createAction<SavedData | null>("data/replaced");

@@ -1,0 +1,52 @@
+import { message } from "../../domain/message";
+import { dataReplaced } from "../actions";
+import { cancelAnalysis } from "../analysis/analyzePhoto";
+import { dropUnusedPhotos } from "../capsule/pieces";
+import { analysisFailed } from "../slices/analyses";
+import type { AppThunk } from "../store";
+
+/** Clears up after however the last run ended. It runs only after a successful read. */
+export function tidyAtLaunch(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { picker, tokens }) => {
+    const { analyses, profile } = getState();
+    analyses
+      .filter(({ status }) => status === "pending")
+      .forEach(({ id }) => dispatch(analysisFailed({ id, errorCode: "interrupted" })));
+    // The iOS keychain outlives an uninstall.
+    const isSignedIn = profile !== null && profile.authProvider !== "guest";
+    await Promise.allSettled([
+      picker.sweep(),
+      dispatch(dropUnusedPhotos()),
+      isSignedIn || tokens.clear(),
+    ]);
+  };
+}
+
+export function saveNow(): AppThunk {
+  return (_dispatch, _getState, { flush }) => {
+    void flush();
+  };
+}
+
+export function deleteAllData(): AppThunk<Promise<void>> {
+  return async (
+    dispatch,
+    _getState,
+    { vault, work, itemPhotos, picker, tokens, identity, toast },
+  ) => {
+    work.era++;
+    dispatch(cancelAnalysis());
+    dispatch(dataReplaced(null));
+    const steps = await Promise.allSettled([
+      vault.erase(),
+      itemPhotos.list().then(names => Promise.all(names.map(itemPhotos.remove))),
+      tokens.clearAll(),
+      identity.signOut(false),
+      // A photo still in use is swept when its holder lets go.
+      work.photosHeld === 0 && picker.sweep(),
+    ]);
+    if (steps.some(({ status }) => status === "rejected")) {
+      toast(message("app.settings.deleteFailed"), "error");
+    }
+  };
+}
