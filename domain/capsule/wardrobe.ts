@@ -1,4 +1,5 @@
 import type { CapsuleItem } from "../model/capsuleItem";
+import { CATEGORIES } from "../model/categories";
 
 /** The `analysisId` of a piece that belongs to no one analysis, and so shows with all of them. */
 export const NO_ANALYSIS = "none";
@@ -24,4 +25,14 @@ export function marksAtRisk(capsule: readonly CapsuleItem[]): number {
   return capsule.filter(
     item => !isUsersOwn(item) && (item.status === "wishlist" || item.notes !== ""),
   ).length;
+}
+
+/** The user's own pieces, newest first, and then the suggestions by category. */
+export function inDisplayOrder(capsule: readonly CapsuleItem[]): CapsuleItem[] {
+  return [
+    ...capsule.filter(({ origin }) => origin === "user").reverse(),
+    ...CATEGORIES.flatMap(category =>
+      capsule.filter(item => item.origin !== "user" && item.category === category),
+    ),
+  ];
 }

@@ -3,7 +3,7 @@ import { CATEGORIES } from "../model/categories";
 import { DEPARTMENTS } from "../model/profile";
 import { SPACE_STYLES, urlTemplateSchema } from "../model/shopPrefs";
 import { REGIONS } from "./regions";
-import data from "./retailers.json";
+import data from "./retailerList.json";
 
 const parameter = z.string().regex(/^[\w%]+=[\w:-]*$/);
 

@@ -1,5 +1,6 @@
 import type { BasicColor } from "../color/colorWords";
 import type { ShopCategory } from "../model/categories";
+import { codePoints } from "../model/fields";
 import type { Department } from "../model/profile";
 import type { Shop } from "./listShops";
 
@@ -16,8 +17,12 @@ export function tidyQuery(typed: string): string {
 }
 
 /** Dots alone would be read as a path's "this folder" or "one up", encoded or not. */
-export function isSearchable(typed: string): boolean {
+function isSearchable(typed: string): boolean {
   return /[^.\s]/.test(tidyQuery(typed));
+}
+
+export function queryProblem(typed: string): "empty" | "tooLong" | null {
+  return !isSearchable(typed) ? "empty" : codePoints(typed) > MAX_QUERY ? "tooLong" : null;
 }
 
 export function fillTemplate(

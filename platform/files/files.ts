@@ -71,10 +71,10 @@ export const files: Files = {
     }
   },
 
-  async sharePng(name, base64) {
+  async sharePng(name, draw) {
     // The other app may read the file after the sheet has closed, so the next sweep removes it.
     await Share.open({
-      url: await toOutbox(name, base64, "base64"),
+      url: await toOutbox(name, await draw(), "base64"),
       type: "image/png",
       failOnCancel: false,
     });

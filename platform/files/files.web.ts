@@ -24,7 +24,7 @@ export const files: Files = {
       : { kind: "opened", text: await file.text() };
   },
 
-  async sharePng(name, base64) {
-    download(new File([new Uint8Array(toByteArray(base64))], name, { type: "image/png" }));
+  async sharePng(name, draw) {
+    download(new File([new Uint8Array(toByteArray(await draw(3)))], name, { type: "image/png" }));
   },
 };

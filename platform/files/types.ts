@@ -7,5 +7,6 @@ export interface Files {
   saveJson(name: string, text: string): Promise<boolean>;
   /** Lets the user choose a file, and reads it as UTF-8 unless it is over `maxBytes`. */
   openText(maxBytes: number): Promise<OpenedFile>;
-  sharePng(name: string, base64: string): Promise<void>;
+  /** `draw` gives a base64 PNG: at the screen's own density, or enlarged by the scale it is given. */
+  sharePng(name: string, draw: (scale?: number) => Promise<string>): Promise<void>;
 }

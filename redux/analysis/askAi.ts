@@ -36,10 +36,12 @@ export function askAi(photo: Jpeg, signal: AbortSignal): AppThunk<Promise<AiResu
   };
 }
 
-/** Switching the toggle on counts as agreeing, and declining switches it off. */
-export function allowAi(agreed: boolean): AppThunk {
+/** Switching the toggle on counts as agreeing, and declining switches it off. Null decides nothing. */
+export function allowAi(agreed: boolean | null): AppThunk {
   return (dispatch, _getState, { work }) => {
-    dispatch(profileChanged({ allowAi: agreed, aiConsent: agreed }));
-    work.analysis?.answer?.(agreed);
+    if (agreed !== null) {
+      dispatch(profileChanged({ allowAi: agreed, aiConsent: agreed }));
+    }
+    work.analysis?.answer?.(agreed === true);
   };
 }

@@ -1,0 +1,80 @@
+import "./global.css";
+import "./locales/i18n";
+import { nanoid } from "@reduxjs/toolkit";
+import { useMemo } from "react";
+import type { ReactElement } from "react";
+import { StatusBar, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { showToast, ToastHost } from "./components/ToastHost";
+import { ServicesContext } from "./hooks/useServices";
+import { version } from "./package.json";
+import { backendUrl } from "./platform/backend/address";
+import { createBackend } from "./platform/backend/backend";
+import { clipboard } from "./platform/clipboard/clipboard";
+import { faces } from "./platform/faces/faces";
+import { files } from "./platform/files/files";
+import { identity } from "./platform/identity/identity";
+import { images } from "./platform/images/images";
+import { itemPhotos } from "./platform/itemPhotos/itemPhotos";
+import { links } from "./platform/links/links";
+import { locale } from "./platform/locale/locale";
+import { network } from "./platform/network/network";
+import { picker } from "./platform/picker/picker";
+import type { Services } from "./platform/services";
+import { storage } from "./platform/storage/storage";
+import { textZoom } from "./platform/textZoom/textZoom";
+import { secrets } from "./platform/tokens/secrets";
+import { tokensIn } from "./platform/tokens/tokensIn";
+import { Launch } from "./routers/Launch";
+import { paperTheme } from "./theme/libraryThemes";
+import { TextZoom } from "./theme/textScale";
+import { DARK } from "./theme/tokens";
+import { useColors } from "./theme/useColors";
+import { say } from "./utils/say";
+
+const tokens = tokensIn(secrets);
+const newId = (): string => nanoid(16);
+
+const services: Services = {
+  storage,
+  picker,
+  images,
+  faces,
+  itemPhotos,
+  files,
+  clipboard,
+  links,
+  network,
+  locale,
+  tokens,
+  identity,
+  backend: createBackend({ url: backendUrl, tokens, appVersion: version, newId }),
+  now: () => new Date().toISOString(),
+  newId,
+  say,
+  toast: (text, kind) => showToast(say(text), kind),
+};
+
+export function App(): ReactElement {
+  const colors = useColors();
+  const theme = useMemo(() => paperTheme(colors), [colors]);
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.page }]}>
+      <SafeAreaProvider>
+        <PaperProvider theme={theme}>
+          <TextZoom value={textZoom()}>
+            <ServicesContext value={services}>
+              <StatusBar barStyle={colors === DARK ? "light-content" : "dark-content"} />
+              <Launch />
+              <ToastHost />
+            </ServicesContext>
+          </TextZoom>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

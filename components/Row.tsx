@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { Txt } from "./Txt";
+
+interface Props {
+  title: string;
+  hint?: string;
+  color?: string;
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+/** A title over its hint, between two slots. */
+export function Row({ title, hint, color, before, after }: Props): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3 py-2">
+      {before}
+      <View className="flex-1">
+        <Txt color={color}>{title}</Txt>
+        {hint ? (
+          <Txt kind="small" quiet>
+            {hint}
+          </Txt>
+        ) : null}
+      </View>
+      {after}
+    </View>
+  );
+}

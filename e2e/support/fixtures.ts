@@ -1,0 +1,124 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+import { test as base, expect } from "@playwright/test";
+import { COLORINGS, usedStore } from "../../__tests__/support/sampleData";
+import { standInModel } from "../../__tests__/support/standInModel";
+import { WEB_ROOT } from "../../scripts/build";
+import { createServer } from "../../server/createServer";
+import { readSettings } from "../../server/settings";
+import { drawnPortrait, photograph } from "./drawnPortrait";
+
+export const PHOTOS = join(__dirname, "../../../shared/photos");
+export const needsPhotos = () => base.skip(!existsSync(PHOTOS), "Skipped: ../shared/photos is not here");
+
+function driver(page, url, seen) {
+  const named = role => name => page.getByRole(role, { name, exact: typeof name === "string" });
+  const app = {
+    ...seen,
+    url,
+    button: named("button"),
+    radio: named("radio"),
+    checkbox: named("checkbox"),
+    toggle: named("switch"),
+    field: named("textbox"),
+    heading: named("heading"),
+    link: named("link"),
+    text: text => page.getByText(text, { exact: typeof text === "string" }).filter({ visible: true }),
+    toast: text => page.getByRole("alert").filter({ hasText: text }),
+    tap: name => app.button(name).click(),
+    tab: name => named("tab")(name).click(),
+    async answer(name) {
+      await page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
+      await expect(page.getByRole("dialog")).toHaveCount(0);
+    },
+    async choose(button, file) {
+      const chooser = page.waitForEvent("filechooser");
+      await app.tap(button);
+      await (await chooser).setFiles(file);
+    },
+    async download(button) {
+      const download = page.waitForEvent("download");
+      await app.tap(button);
+      return (await download).path();
+    },
+    async firstRun() {
+      await page.goto(url);
+      await app.tap("Continue as guest");
+      await app.tap("Save");
+      await expect(app.button("Take selfie")).toBeVisible();
+    },
+    /** Opens the app on the data that `usedStore` makes. */
+    async openUsed(options?, prepare?) {
+      const { services } = await usedStore(options);
+      await prepare?.(services.storage.rows);
+      await page.goto(`${url}/detector/blazeface.json`);
+      await page.evaluate(rows => {
+        localStorage.clear();
+        rows.forEach(([key, value]) => localStorage.setItem(key, value));
+      }, [...services.storage.rows]);
+      await page.goto(url);
+    },
+    /** The rows of one list, as they stand in storage. */
+    saved: list =>
+      page.evaluate(name => {
+        const index = JSON.parse(localStorage.getItem("wardrobe:index"));
+        return index.values[name] ?? index.pages[name]?.flatMap(key => JSON.parse(localStorage.getItem(key)));
+      }, list),
+    photosHeld: () => page.evaluate(() => window.liveBlobs.size),
+  };
+  return app;
+}
+
+export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern
+  model: async ({}, use) => {
+    const model = await standInModel();
+    await use(model);
+    await model.close();
+  },
+
+  /** The real backend and browser app. Any other address is answered here and recorded, never contacted. */
+  app: async ({ page, context, model }, use) => {
+    const server = await createServer(readSettings(model.settings), { webRoot: WEB_ROOT, log: { write() {} } });
+    const url = await server.listen({ host: "127.0.0.1", port: 0 });
+    const seen = { outside: [], backendCalls: [], errors: [] };
+    await context.route(
+      address => address.origin !== url,
+      route => {
+        seen.outside.push(route.request().url());
+        return route.fulfill({ contentType: "text/html", body: '<link rel="icon" href="data:,">Intercepted' });
+      },
+    );
+    context.on("request", request => {
+      const { origin, pathname } = new URL(request.url());
+      if (origin === url && /^\/(health|auth|analysis|crashes)/.test(pathname)) {
+        seen.backendCalls.push(pathname);
+      }
+    });
+    page.on("pageerror", error => seen.errors.push(error.message));
+    page.on("console", line => line.type() === "error" && !/Failed to load resource/.test(line.text()) && seen.errors.push(line.text()));
+    await page.addInitScript(() => {
+      const { createObjectURL, revokeObjectURL } = URL;
+      window.liveBlobs = new Set();
+      URL.createObjectURL = blob => {
+        const address = createObjectURL(blob);
+        return blob.type.includes("javascript") ? address : (window.liveBlobs.add(address), address);
+      };
+      URL.revokeObjectURL = address => (window.liveBlobs.delete(address), revokeObjectURL(address));
+    });
+    await use(driver(page, url, seen));
+    await context.close();
+    server.server.closeAllConnections();
+    await server.close();
+    expect(seen.errors).toEqual([]);
+  },
+
+  draw: async ({ browser }, use, info) => {
+    let count = 0;
+    await use(svg => photograph(browser, svg, info.outputPath(`drawing-${++count}.jpg`)));
+  },
+  selfie: ({ draw }, use) => draw(drawnPortrait(COLORINGS[0])).then(use),
+  dimSelfie: ({ draw }, use) => draw(drawnPortrait(COLORINGS[0], { exposure: 0.3 })).then(use),
+});
+
+export { expect };

@@ -1,0 +1,15 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useAsk } from "./useAsk";
+
+/** Asks before the screen closes on typed text that is not saved. */
+export function useLeaveGuard(hasUnsavedText: boolean): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ask = useAsk();
+  usePreventRemove(hasUnsavedText, async ({ data }) => {
+    if (await ask({ ...t("app.leave", { returnObjects: true }), danger: true })) {
+      navigation.dispatch(data.action);
+    }
+  });
+}

@@ -1,0 +1,2 @@
+/** A phone scales text by itself. */
+export const textZoom = (): number => 1;

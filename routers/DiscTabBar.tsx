@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Glyph } from "../components/Glyph";
+import type { GlyphName } from "../components/Glyph";
+import { Tap } from "../components/Tap";
+import { Txt } from "../components/Txt";
+import type { TabParams } from "../hooks/useGo";
+import { INK } from "../theme/tokens";
+import { useColors } from "../theme/useColors";
+
+const ICONS: Record<keyof TabParams, GlyphName> = {
+  Palette: "palette-swatch-outline",
+  Capsule: "hanger",
+  Ideas: "lightbulb-outline",
+  History: "history",
+  Settings: "cog-outline",
+};
+
+/** The chosen tab wears a raised disc, ringed in the page's color. */
+export function DiscTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <View
+      className="w-full max-w-column self-center px-1.5"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <View className="absolute bottom-0 left-1.5 right-1.5 top-6 rounded-t-cabinet bg-teal" />
+      <View role="tablist" className="flex-row px-1.5">
+        {state.routes.map((route, i) => {
+          const name = route.name as keyof TabParams;
+          const isChosen = i === state.index;
+          return (
+            <Tap
+              key={route.key}
+              role="tab"
+              label={t(`app.tab.${name}`)}
+              aria-selected={isChosen}
+              onPress={() => navigation.navigate(name)}
+              className="flex-1 items-center pb-2 pt-1"
+            >
+              <View
+                className={`h-14 w-14 items-center rounded-full ${isChosen ? "justify-center border-4 bg-teal" : "justify-end pb-0.5"}`}
+                style={{ borderColor: colors.page }}
+              >
+                <Glyph name={ICONS[name]} size={isChosen ? 26 : 24} color={INK} />
+              </View>
+              <Txt
+                kind="caption"
+                color={INK}
+                maxFontSizeMultiplier={1.15}
+                style={[styles.label, isChosen && styles.chosen]}
+              >
+                {t(`app.tab.${name}`)}
+              </Txt>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ label: { fontStyle: "italic" }, chosen: { fontWeight: "700" } });

@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Provider } from "react-redux";
+import { BusyCover } from "../components/BusyCover";
+import { useLaunch } from "../hooks/useLaunch";
+import { RecoveryScreen } from "../screens/stack/RecoveryScreen";
+import { Questions } from "./Questions";
+import { RootStack } from "./RootStack";
+
+export function Launch(): ReactElement {
+  const { t } = useTranslation();
+  const { store, problem, retry, startOver } = useLaunch();
+  return (
+    <Questions>
+      {store ? (
+        <Provider store={store}>
+          <RootStack />
+        </Provider>
+      ) : problem ? (
+        <RecoveryScreen problem={problem} onRetry={retry} onStartOver={startOver} />
+      ) : (
+        <BusyCover title={t("common.appName")} />
+      )}
+    </Questions>
+  );
+}

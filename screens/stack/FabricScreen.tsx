@@ -1,0 +1,85 @@
+import { useMemo, useState } from "react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { PanResponder, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GlyphButton } from "../../components/GlyphButton";
+import { Page } from "../../components/Page";
+import { Stepper } from "../../components/Stepper";
+import { Txt } from "../../components/Txt";
+import { describeColor } from "../../domain/color/describe";
+import { allColors } from "../../domain/palette/makePalette";
+import { useAppSelector } from "../../hooks/useAppSelector";
+import { useGo } from "../../hooks/useGo";
+import type { ScreenProps } from "../../hooks/useGo";
+import { selectPalette } from "../../redux/selectors";
+import { useColors } from "../../theme/useColors";
+import { say } from "../../utils/say";
+
+const SWIPE = 48;
+
+/** The color runs to the edges of the screen, so that it can touch the fabric. */
+export function FabricScreen({ route }: ScreenProps<"Fabric">): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const { page } = useColors();
+  const insets = useSafeAreaInsets();
+  const palette = useAppSelector(selectPalette);
+  const first = route.params;
+  const own = palette ? allColors(palette) : [];
+  const colors = first && !own.some(({ hex }) => hex === first.hex) ? [first, ...own] : own;
+  const count = colors.length;
+  const [index, setIndex] = useState(() =>
+    Math.max(
+      0,
+      colors.findIndex(({ hex }) => hex === first?.hex),
+    ),
+  );
+  const swipe = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderRelease: (_event, { dx }) =>
+          Math.abs(dx) > SWIPE && setIndex(now => (now + count - Math.sign(dx)) % count),
+      }),
+    [count],
+  );
+  const color = colors[index];
+  if (!color) {
+    return <Page title={t("app.result.gone")} onBack={go.back} />;
+  }
+
+  return (
+    <View className="flex-1" style={{ backgroundColor: page, paddingBottom: insets.bottom }}>
+      <View
+        accessible
+        role="img"
+        aria-label={t("color.label", {
+          name: color.name,
+          description: say(describeColor(color.hex)),
+        })}
+        className="flex-1"
+        style={{ backgroundColor: color.hex }}
+        {...swipe.panHandlers}
+      />
+      <View className="px-2 pt-2">
+        <Stepper index={index} count={count} onChange={setIndex}>
+          <Txt kind="strong" role="heading" className="text-center">
+            {color.name}
+          </Txt>
+        </Stepper>
+        <View className="flex-row items-center gap-2 pb-1">
+          <GlyphButton icon="close" label={t("common.close")} onPress={go.back} />
+          <Txt kind="caption" quiet maxFontSizeMultiplier={1.4} className="flex-1 text-center">
+            {t("palette.fabric.hint")}
+          </Txt>
+          <GlyphButton
+            icon="shopping-outline"
+            label={t("shop.thisColor")}
+            onPress={() => go.to("Shop", { color })}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}

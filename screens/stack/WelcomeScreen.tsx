@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import LinearGradient from "react-native-linear-gradient";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Drawing } from "../../components/Drawing";
+import { PillButton } from "../../components/PillButton";
+import { SignInButtons } from "../../components/SignInButtons";
+import { Txt } from "../../components/Txt";
+import { useAppDispatch } from "../../hooks/useAppDispatch";
+import { useSignIn } from "../../hooks/useSignIn";
+import { continueAsGuest } from "../../redux/account";
+import { useColors } from "../../theme/useColors";
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
+  const signIn = useSignIn();
+  const isShort = useWindowDimensions().height < 700;
+  return (
+    <LinearGradient
+      colors={[colors.wash, colors.page]}
+      style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <ScrollView contentContainerClassName="w-full max-w-column grow gap-4 self-center p-gutter">
+        <View className="grow justify-center gap-3">
+          <Drawing subject="fan" height={isShort ? 92 : 180} />
+          <Txt
+            kind={isShort ? "title" : "display"}
+            role="heading"
+            maxFontSizeMultiplier={1.4}
+            className="text-center"
+          >
+            {t("common.appName")}
+          </Txt>
+          <Txt className="text-center">{t("app.welcome.value")}</Txt>
+          <Txt kind="small" quiet className="text-center">
+            {t("app.welcome.private")}
+          </Txt>
+        </View>
+        <View className="gap-2.5">
+          <PillButton label={t("app.welcome.guest")} onPress={() => dispatch(continueAsGuest())} />
+          <SignInButtons {...signIn} />
+        </View>
+      </ScrollView>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,80 @@
+import { useRef } from "react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import Svg from "react-native-svg";
+import { Page } from "../../../components/Page";
+import { PillButton } from "../../../components/PillButton";
+import { GROUPS } from "../../../domain/model/paletteColor";
+import type { NamedColor } from "../../../domain/model/paletteColor";
+import { useAppSelector } from "../../../hooks/useAppSelector";
+import { useCopy } from "../../../hooks/useCopy";
+import { useGo } from "../../../hooks/useGo";
+import { useSharePng } from "../../../hooks/useSharePng";
+import { selectPalette } from "../../../redux/selectors";
+import { SIZES } from "../../../theme/tokens";
+import { PaletteCard } from "./PaletteCard";
+
+export function SharePaletteScreen(): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const copy = useCopy();
+  const sharePng = useSharePng();
+  const palette = useAppSelector(selectPalette);
+  const card = useRef<Svg>(null);
+  const width = Math.min(useWindowDimensions().width, SIZES.column) - 2 * SIZES.gutter;
+  if (!palette) {
+    return <Page title={t("app.result.gone")} onBack={go.back} />;
+  }
+
+  const title = t(`common.subtype.${palette.subtype}`);
+  const draw = (scale?: number): Promise<string> =>
+    new Promise(resolve =>
+      card.current?.toDataURL(
+        resolve,
+        scale ? { width: width * scale, height: width * scale * 1.25 } : undefined,
+      ),
+    );
+  const list = (heading: string, colors: NamedColor[]): string =>
+    [heading, ...colors.map(({ name, hex }) => `${name} ${hex}`)].join("\n");
+  const asText = (): string =>
+    [
+      title,
+      ...GROUPS.map(group =>
+        list(
+          t(`palette.group.${group}.name`),
+          palette.colors.filter(color => color.group === group),
+        ),
+      ),
+      list(t("palette.more.name"), palette.more),
+    ].join("\n\n");
+
+  return (
+    <Page
+      title={t("palette.share.title")}
+      onBack={go.back}
+      footer={
+        <PillButton
+          icon="share-variant-outline"
+          label={t("palette.share.picture")}
+          onPress={() => sharePng("palette.png", draw)}
+        />
+      }
+    >
+      <View
+        accessible
+        role="img"
+        aria-label={t("palette.share.card", { subtype: title })}
+        className="overflow-hidden rounded-card"
+      >
+        <PaletteCard ref={card} palette={palette} width={width} />
+      </View>
+      <PillButton
+        kind="outlined"
+        icon="content-copy"
+        label={t("palette.share.text")}
+        onPress={() => copy(asText())}
+      />
+    </Page>
+  );
+}

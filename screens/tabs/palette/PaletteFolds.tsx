@@ -1,0 +1,96 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import LinearGradient from "react-native-linear-gradient";
+import { Fold } from "../../../components/Fold";
+import { Tile } from "../../../components/Tile";
+import { TileGrid } from "../../../components/TileGrid";
+import { GROUPS } from "../../../domain/model/paletteColor";
+import type { NamedColor } from "../../../domain/model/paletteColor";
+import { bestWhiteAndDark, keepAway } from "../../../domain/palette/extras";
+import type { Palette } from "../../../domain/palette/makePalette";
+import { METALS } from "../../../domain/palette/metals";
+import { SUBTYPE_STYLES } from "../../../domain/palette/subtypeStyles";
+import { useFolds } from "../../../hooks/useFolds";
+import { useGo } from "../../../hooks/useGo";
+import { RADII } from "../../../theme/tokens";
+
+export function PaletteFolds({ palette }: { palette: Palette }): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const fold = useFolds();
+  const { white, dark } = bestWhiteAndDark(palette);
+  const tile = ({ name, hex }: NamedColor, note: string = hex, wide?: boolean): ReactElement => (
+    <Tile
+      key={hex}
+      wide={wide}
+      color={{ name, hex }}
+      note={note}
+      onPress={() => go.to("ColorDetail", { name, hex })}
+    />
+  );
+  const extra = (
+    id: "more" | "metals" | "extremes" | "keepAway",
+    children: ReactNode,
+  ): ReactElement => (
+    <Fold label={t(`palette.${id}.name`)} hint={t(`palette.${id}.hint`)} {...fold(id, false)}>
+      {children}
+    </Fold>
+  );
+  return (
+    <>
+      {GROUPS.map(group => (
+        <Fold
+          key={group}
+          label={t(`palette.group.${group}.name`)}
+          hint={t(`palette.group.${group}.hint`)}
+          {...fold(group, true)}
+        >
+          <TileGrid>
+            {palette.colors.filter(color => color.group === group).map(color => tile(color))}
+          </TileGrid>
+        </Fold>
+      ))}
+      {extra("more", <TileGrid>{palette.more.map(color => tile(color))}</TileGrid>)}
+      {extra(
+        "metals",
+        <TileGrid>
+          {SUBTYPE_STYLES[palette.subtype].metals.map(metal => (
+            <Tile
+              key={metal}
+              color={{ name: t(`palette.metal.${metal}`), hex: METALS[metal][1] }}
+              picture={
+                <LinearGradient
+                  colors={[...METALS[metal]]}
+                  start={{ x: 0, y: 0 }}
+                  end={{ x: 1, y: 1 }}
+                  style={styles.metal}
+                />
+              }
+            />
+          ))}
+        </TileGrid>,
+      )}
+      {extra(
+        "extremes",
+        <TileGrid across={2}>
+          {[
+            tile(white, t("palette.extremes.white"), true),
+            tile(dark, t("palette.extremes.dark"), true),
+          ]}
+        </TileGrid>,
+      )}
+      {extra(
+        "keepAway",
+        keepAway(palette).map(({ avoid, instead }) => (
+          <TileGrid key={avoid.name} across={2}>
+            <Tile wide color={avoid} note={t("palette.keepAway.avoid")} />
+            {tile(instead, t("palette.keepAway.instead"), true)}
+          </TileGrid>
+        )),
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ metal: { aspectRatio: 1, borderRadius: RADII.tile } });

@@ -1,0 +1,80 @@
+import { useState } from "react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Glyph } from "../../../components/Glyph";
+import { LinkRow } from "../../../components/LinkRow";
+import { PillButton } from "../../../components/PillButton";
+import { Row } from "../../../components/Row";
+import { Section } from "../../../components/Section";
+import { SignInButtons } from "../../../components/SignInButtons";
+import type { Profile } from "../../../domain/model/profile";
+import { useAppDispatch } from "../../../hooks/useAppDispatch";
+import { useAsk } from "../../../hooks/useAsk";
+import { useSignIn } from "../../../hooks/useSignIn";
+import { signOut } from "../../../redux/account";
+
+export function AccountSection({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const ask = useAsk();
+  const dispatch = useAppDispatch();
+  const signIn = useSignIn();
+  const [isOffering, setOffering] = useState(false);
+  const { authProvider, displayName } = profile;
+
+  async function deleteAccount(): Promise<void> {
+    const text = `${t("account.remove.text")} ${authProvider === "apple" ? t("account.remove.apple") : ""}`;
+    if (
+      await ask({
+        title: t("account.remove.title"),
+        text,
+        yes: t("account.remove.yes"),
+        danger: true,
+      })
+    ) {
+      await dispatch(signOut(true));
+    }
+  }
+
+  return (
+    <Section title={t("account.title")}>
+      {authProvider === "guest" ? (
+        <>
+          <Row
+            title={t("account.guest")}
+            before={<Glyph name="account-outline" />}
+            after={
+              !isOffering && (
+                <PillButton
+                  kind="outlined"
+                  label={t("account.signIn")}
+                  onPress={() => setOffering(true)}
+                />
+              )
+            }
+          />
+          {isOffering && <SignInButtons {...signIn} />}
+        </>
+      ) : (
+        <>
+          <Row
+            title={t(`account.signedInWith.${authProvider}`)}
+            hint={displayName ?? undefined}
+            before={<Glyph name={authProvider} />}
+          />
+          <LinkRow
+            icon="logout"
+            label={t("account.signOut")}
+            hint={t("account.signOutHint")}
+            onPress={() => dispatch(signOut(false))}
+          />
+          <LinkRow
+            danger
+            icon="account-remove-outline"
+            label={t("account.remove.yes")}
+            onPress={deleteAccount}
+          />
+        </>
+      )}
+    </Section>
+  );
+}
