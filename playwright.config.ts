@@ -14,5 +14,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",
-  use: { launchOptions: launchOptions(), viewport: { width: 390, height: 844 }, locale: "en-US", actionTimeout: 20_000 },
+  use: {
+    launchOptions: launchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: "en-US",
+    actionTimeout: 20_000,
+  },
 });

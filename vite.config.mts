@@ -1,13 +1,26 @@
 import { fileURLToPath } from "node:url";
 import tailwind from "tailwindcss";
 import { defineConfig } from "vite";
+import type { Plugin } from "vite";
 import { rnw } from "vite-plugin-rnw";
 
 const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
+/** The color wheel loads its pictures the Metro way, where `require` gives the address itself. */
+const wheelImages: Plugin = {
+  name: "wheel-images",
+  enforce: "pre",
+  transform: {
+    filter: { id: /react-native-wheel-color-picker\/ColorPicker\.js$/ },
+    handler: code =>
+      code.replace(/require\(('[^']+\.png')\)/g, "new URL($1, import.meta.url).href"),
+  },
+};
+
 export default defineConfig({
   root: here("web"),
   plugins: [
+    wheelImages,
     rnw({ jsxImportSource: "nativewind", babel: { plugins: ["react-native-worklets/plugin"] } }),
   ],
   resolve: {

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "../theme/useColors";
 import { GlyphButton } from "./GlyphButton";
+import { KeyboardScroll } from "./KeyboardScroll";
 import { Txt } from "./Txt";
 
 interface Props {
@@ -61,14 +62,12 @@ export function Page({
             {title}
           </Txt>
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
+        <KeyboardScroll
           scrollEnabled={scrollEnabled}
-          contentContainerClassName={`px-gutter pt-1 ${fills ? "grow gap-3 pb-2" : "gap-5 pb-6"}`}
+          className={`px-gutter pt-1 ${fills ? "grow gap-3 pb-2" : "gap-5 pb-6"}`}
         >
           {children}
-        </ScrollView>
+        </KeyboardScroll>
         {footer && (
           <View className="gap-2 border-t px-gutter py-2.5" style={{ borderColor: colors.line }}>
             {footer}

@@ -12,12 +12,14 @@ interface Props {
   colors: readonly NamedColor[];
   /** The chosen color's hex. */
   value: string | null;
-  /** One unbroken strip, for shades of one color. */
+  /** One unbroken strip, for a few colors that form a scale. */
   strip?: boolean;
   onChange(color: NamedColor): void;
 }
 
 export function SwatchChoice({ label, colors, value, strip, onChange }: Props): ReactElement {
+  const isAmbiguous = ({ name }: NamedColor): boolean =>
+    colors.filter(other => other.name === name).length > 1;
   return (
     <View
       role="radiogroup"
@@ -28,7 +30,7 @@ export function SwatchChoice({ label, colors, value, strip, onChange }: Props): 
         <Tap
           key={color.hex}
           role="radio"
-          label={strip ? `${color.name}, ${color.hex}` : color.name}
+          label={isAmbiguous(color) ? `${color.name}, ${color.hex}` : color.name}
           aria-checked={color.hex === value}
           onPress={() => onChange(color)}
           className={`items-center justify-center ${strip ? "h-14 flex-1" : ""}`}

@@ -1,4 +1,4 @@
-import { useContext } from "react";
+import { useContext, useRef } from "react";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { TextInput } from "react-native-paper";
@@ -6,6 +6,7 @@ import type { TextInputProps } from "react-native-paper";
 import { TextZoom } from "../theme/textScale";
 import { TYPE } from "../theme/tokens";
 import { useColors } from "../theme/useColors";
+import { FocusedField } from "./KeyboardScroll";
 import { Txt } from "./Txt";
 
 interface Props extends Omit<TextInputProps, "label" | "error" | "theme" | "ref"> {
@@ -20,9 +21,11 @@ interface Props extends Omit<TextInputProps, "label" | "error" | "theme" | "ref"
 export function TextField({ label, hint, error, verbatim, ...input }: Props): ReactElement {
   const colors = useColors();
   const fontSize = TYPE.body.fontSize * Math.min(useContext(TextZoom), 1.5);
+  const self = useRef<View>(null);
+  const focused = useContext(FocusedField);
   const note = error ?? hint;
   return (
-    <View className="gap-1">
+    <View ref={self} collapsable={false} className="gap-1">
       <TextInput
         mode="outlined"
         label={label}
@@ -31,6 +34,14 @@ export function TextField({ label, hint, error, verbatim, ...input }: Props): Re
         error={error !== undefined}
         {...(verbatim && { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" })}
         {...input}
+        onFocus={event => {
+          focused.current = self.current;
+          input.onFocus?.(event);
+        }}
+        onBlur={event => {
+          focused.current = null;
+          input.onBlur?.(event);
+        }}
         style={{ fontSize, backgroundColor: colors.page }}
       />
       {note ? (

@@ -16,6 +16,7 @@ function Bubble({ text1, type, isVisible }: ToastConfigParams<unknown>): ReactEl
   return isVisible ? (
     <View
       role="alert"
+      pointerEvents="none"
       className="mx-gutter max-w-column rounded-card px-4 py-3"
       style={{ backgroundColor: type === "error" ? colors.error : colors.text }}
     >
@@ -31,5 +32,5 @@ const CONFIG = { error: bubble, info: bubble };
 
 /** The one mounted last shows the toasts, which is how they get above a modal. */
 export function ToastHost(): ReactElement {
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 56} swipeable={false} />;
+  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 6} swipeable={false} />;
 }

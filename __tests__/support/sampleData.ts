@@ -17,13 +17,27 @@ export const COLORINGS = [
 export const analyzeColoring =
   coloring =>
   (dispatch, _getState, { newId, now, say }) => {
-    const { reasons, ...reading } = classify({ ...coloring, hairSource: "hair", lightIssue: null, lightDoubt: 0 });
-    const row = { id: newId(), createdAt: now(), source: "device", status: "complete", errorCode: null };
+    const { reasons, ...reading } = classify({
+      ...coloring,
+      hairSource: "hair",
+      lightIssue: null,
+      lightDoubt: 0,
+    });
+    const row = {
+      id: newId(),
+      createdAt: now(),
+      source: "device",
+      status: "complete",
+      errorCode: null,
+    };
     dispatch(completeAnalysis({ ...row, ...reading, reasoning: reasons.map(say) }));
   };
 
 /** A guest's store after some use, made by the app's own actions. */
-export async function usedStore({ analyses = 1, capsule = true, ownItems = 0, preferences = {} } = {}, services = fakeServices()) {
+export async function usedStore(
+  { analyses = 1, capsule = true, ownItems = 0, preferences = {} } = {},
+  services = fakeServices(),
+) {
   const store = await launch(services);
   store.dispatch(continueAsGuest());
   store.dispatch(savePreferences({ ...DEFAULT_PREFERENCES, ...preferences }));

@@ -14,7 +14,9 @@ export const MODEL_ANSWER = {
 };
 
 export const completion = (content, extra = {}) => ({
-  choices: [{ finish_reason: "stop", message: { role: "assistant", content, refusal: null }, ...extra }],
+  choices: [
+    { finish_reason: "stop", message: { role: "assistant", content, refusal: null }, ...extra },
+  ],
 });
 
 /** Serves a handler on a free loopback port. */
@@ -29,7 +31,12 @@ export async function listen(handler) {
 
 /** An OpenAI-compatible chat endpoint. Set `reply` to change its answer, or to null for none. */
 export async function standInModel() {
-  const model = { count: 0, hungUp: 0, last: null, reply: { status: 200, body: completion(JSON.stringify(MODEL_ANSWER)) } };
+  const model = {
+    count: 0,
+    hungUp: 0,
+    last: null,
+    reply: { status: 200, body: completion(JSON.stringify(MODEL_ANSWER)) },
+  };
   const { url, close } = await listen(async (request, response) => {
     model.last = { url: request.url, headers: request.headers, body: await json(request) };
     model.count++;
@@ -40,5 +47,8 @@ export async function standInModel() {
       response.on("close", () => model.hungUp++);
     }
   });
-  return Object.assign(model, { close, settings: { AI_BASE_URL: `${url}/v1`, AI_MODEL: "vision", AI_PROVIDER: "Test Models Ltd" } });
+  return Object.assign(model, {
+    close,
+    settings: { AI_BASE_URL: `${url}/v1`, AI_MODEL: "vision", AI_PROVIDER: "Test Models Ltd" },
+  });
 }

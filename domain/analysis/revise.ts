@@ -7,11 +7,9 @@ export const NATURAL_HAIR = {
   black: "#1B1716",
   darkBrown: "#352721",
   brown: "#564030",
-  auburn: "#6B3623",
-  red: "#A2532C",
+  red: "#8F4727",
   ashBlond: "#94866F",
-  goldenBlond: "#C19E66",
-  lightBlond: "#DCC8A0",
+  goldenBlond: "#C9A870",
 } as const;
 
 /** The reading again with the hair that the user names. It needs no photo. */

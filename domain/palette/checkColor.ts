@@ -52,21 +52,21 @@ function rangeOf(palette: Palette): Lab[] {
   ];
 }
 
-/** The one or two ways in which a color most differs from the nearest point of the range. */
-function differences(palette: Palette, color: Lab, inRange: Lab): Message[] {
+/** The one or two ways in which a color most differs from the nearest of the user's own. */
+function differences(palette: Palette, color: Lab, own: Lab): Message[] {
   const chroma = Math.hypot(color.a, color.b);
-  const rangeChroma = Math.hypot(inRange.a, inRange.b);
-  const scale = 1 + 0.045 * Math.min(chroma, rangeChroma);
+  const ownChroma = Math.hypot(own.a, own.b);
+  const scale = 1 + 0.045 * Math.min(chroma, ownChroma);
   // With chroma set equal, what is left of the gap is hue. Warm lies toward yellow-orange.
-  const equal = chroma > 8 && rangeChroma > 8 ? rangeChroma / chroma : 1;
-  const warmer = 0.25 * (color.a * equal - inRange.a) + (color.b * equal - inRange.b);
+  const equal = chroma > 8 && ownChroma > 8 ? ownChroma / chroma : 1;
+  const warmer = 0.25 * (color.a * equal - own.a) + (color.b * equal - own.b);
   // A hue that is off in the season's own direction is not its fault to name.
   const isWarmSeason = ["spring", "autumn"].includes(seasonOf(palette.subtype));
   const temperature = (warmer > 0 === isWarmSeason ? 0.3 : 1) * (warmer / Math.sqrt(scale));
   const ways = [
     { size: temperature, words: ["warmer", "cooler"] },
-    { size: (chroma - rangeChroma) / scale, words: ["brighter", "softer"] },
-    { size: color.l - inRange.l, words: ["lighter", "deeper"] },
+    { size: (chroma - ownChroma) / scale, words: ["brighter", "softer"] },
+    { size: color.l - own.l, words: ["lighter", "deeper"] },
   ].sort((a, b) => Math.abs(b.size) - Math.abs(a.size));
   return ways
     .filter(({ size }, i) => i === 0 || (i === 1 && Math.abs(size) > Math.abs(ways[0].size) / 2))
@@ -79,23 +79,17 @@ export function colorChecker(palette: Palette): (hex: string) => ColorCheck {
   const hard = keepAway(palette).map(({ avoid }) => toLab(avoid.hex));
   return hex => {
     const color = toLab(hex);
-    const inRange = minBy(range, lab => deltaE(color, lab));
-    const gap = deltaE(color, inRange);
+    const gap = Math.min(...range.map(lab => deltaE(color, lab)));
     const isHard = hard.some(lab => deltaE(color, lab) < gap * 0.75);
     const verdict = isHard || gap > GOOD ? "away" : gap > GREAT ? "good" : "great";
-    const [first, second] = differences(palette, color, inRange);
-    const how = second ? message("palette.check.both", { first, second }) : first;
     // Someone holding a colorful garment wants a color in its place, not the nearest gray.
-    const isColorful = toOklch(hex).c > 7;
-    return {
-      verdict,
-      reason: message(`palette.check.reason.${verdict}`, { how }),
-      nearest: minBy(
-        allColors(palette),
-        own =>
-          deltaE(color, own.hex) +
-          (isColorful && gap > GOOD && isNeutral(palette, own.hex) ? 5 : 0),
-      ),
-    };
+    const wantsColor = gap > GOOD && toOklch(hex).c > 7;
+    const nearest = minBy(
+      allColors(palette),
+      own => deltaE(color, own.hex) + (wantsColor && isNeutral(palette, own.hex) ? 5 : 0),
+    );
+    const [first, second] = differences(palette, color, toLab(nearest.hex));
+    const how = second ? message("palette.check.both", { first, second }) : first;
+    return { verdict, reason: message(`palette.check.reason.${verdict}`, { how }), nearest };
   };
 }

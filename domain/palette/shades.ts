@@ -4,7 +4,7 @@ import type { Palette } from "./makePalette";
 
 const SHADES = 5;
 /** In OKLCH lightness. Wider steps would leave the season: a pale rust is a pastel. */
-const STEP = 5.5;
+const STEP = 6.5;
 
 /** Five shades from light to deep, the color among them, within the palette's own lightness. */
 export function shadesOf(palette: Palette, hex: string): string[] {

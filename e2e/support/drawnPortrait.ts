@@ -1,5 +1,8 @@
 /** A drawn face that the detector finds, in known colors, so tests need no real person. */
-export function drawnPortrait({ skinHex, eyeHex, hairHex }, { wall = "#E4E4E4", exposure = 1, scarf = null, bald = false, tilt = 0 } = {}) {
+export function drawnPortrait(
+  { skinHex, eyeHex, hairHex },
+  { wall = "#E4E4E4", exposure = 1, scarf = null, bald = false, tilt = 0 } = {},
+) {
   const eye = x => `
     <g transform="translate(${x} 430)">
       <ellipse cy="-6" rx="46" ry="28" opacity=".13" filter="url(#soft)"/>

@@ -9,7 +9,8 @@ import { readSettings } from "../../server/settings";
 import { drawnPortrait, photograph } from "./drawnPortrait";
 
 export const PHOTOS = join(__dirname, "../../../shared/photos");
-export const needsPhotos = () => base.skip(!existsSync(PHOTOS), "Skipped: ../shared/photos is not here");
+export const needsPhotos = () =>
+  base.skip(!existsSync(PHOTOS), "Skipped: ../shared/photos is not here");
 
 function driver(page, url, seen) {
   const named = role => name => page.getByRole(role, { name, exact: typeof name === "string" });
@@ -23,7 +24,8 @@ function driver(page, url, seen) {
     field: named("textbox"),
     heading: named("heading"),
     link: named("link"),
-    text: text => page.getByText(text, { exact: typeof text === "string" }).filter({ visible: true }),
+    text: text =>
+      page.getByText(text, { exact: typeof text === "string" }).filter({ visible: true }),
     toast: text => page.getByRole("alert").filter({ hasText: text }),
     tap: name => app.button(name).click(),
     tab: name => named("tab")(name).click(),
@@ -52,17 +54,23 @@ function driver(page, url, seen) {
       const { services } = await usedStore(options);
       await prepare?.(services.storage.rows);
       await page.goto(`${url}/detector/blazeface.json`);
-      await page.evaluate(rows => {
-        localStorage.clear();
-        rows.forEach(([key, value]) => localStorage.setItem(key, value));
-      }, [...services.storage.rows]);
+      await page.evaluate(
+        rows => {
+          localStorage.clear();
+          rows.forEach(([key, value]) => localStorage.setItem(key, value));
+        },
+        [...services.storage.rows],
+      );
       await page.goto(url);
     },
     /** The rows of one list, as they stand in storage. */
     saved: list =>
       page.evaluate(name => {
         const index = JSON.parse(localStorage.getItem("wardrobe:index"));
-        return index.values[name] ?? index.pages[name]?.flatMap(key => JSON.parse(localStorage.getItem(key)));
+        return (
+          index.values[name] ??
+          index.pages[name]?.flatMap(key => JSON.parse(localStorage.getItem(key)))
+        );
       }, list),
     photosHeld: () => page.evaluate(() => window.liveBlobs.size),
   };
@@ -79,14 +87,20 @@ export const test = base.extend({
 
   /** The real backend and browser app. Any other address is answered here and recorded, never contacted. */
   app: async ({ page, context, model }, use) => {
-    const server = await createServer(readSettings(model.settings), { webRoot: WEB_ROOT, log: { write() {} } });
+    const server = await createServer(readSettings(model.settings), {
+      webRoot: WEB_ROOT,
+      log: { write() {} },
+    });
     const url = await server.listen({ host: "127.0.0.1", port: 0 });
     const seen = { outside: [], backendCalls: [], errors: [] };
     await context.route(
       address => address.origin !== url,
       route => {
         seen.outside.push(route.request().url());
-        return route.fulfill({ contentType: "text/html", body: '<link rel="icon" href="data:,">Intercepted' });
+        return route.fulfill({
+          contentType: "text/html",
+          body: '<link rel="icon" href="data:,">Intercepted',
+        });
       },
     );
     context.on("request", request => {
@@ -96,13 +110,21 @@ export const test = base.extend({
       }
     });
     page.on("pageerror", error => seen.errors.push(error.message));
-    page.on("console", line => line.type() === "error" && !/Failed to load resource/.test(line.text()) && seen.errors.push(line.text()));
+    page.on(
+      "console",
+      line =>
+        line.type() === "error" &&
+        !/Failed to load resource/.test(line.text()) &&
+        seen.errors.push(line.text()),
+    );
     await page.addInitScript(() => {
       const { createObjectURL, revokeObjectURL } = URL;
       window.liveBlobs = new Set();
       URL.createObjectURL = blob => {
         const address = createObjectURL(blob);
-        return blob.type.includes("javascript") ? address : (window.liveBlobs.add(address), address);
+        return blob.type.includes("javascript")
+          ? address
+          : (window.liveBlobs.add(address), address);
       };
       URL.revokeObjectURL = address => (window.liveBlobs.delete(address), revokeObjectURL(address));
     });

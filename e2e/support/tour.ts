@@ -55,7 +55,7 @@ export async function tour({ app, page, draw, selfie, dimSelfie }, at) {
   await stop("result", app.button("View palette"));
   await app.tap("That's not my natural hair color");
   await app.radio("Black").scrollIntoViewIfNeeded();
-  await stop("result-hair", app.radio("Auburn"));
+  await stop("result-hair", app.radio("Red"));
   await app.tap(/^Compare with/);
   await stop("compare", app.button(/^Switch to/));
   await app.tap("Back");
@@ -85,7 +85,15 @@ export async function tour({ app, page, draw, selfie, dimSelfie }, at) {
   await stop("shop", app.link("Search Target"));
   await closeSheet();
   await app.tap("Back");
-  for (const fold of ["Primary", "Accent", "Neutral", "Metals", "Your white and your dark", "Keep away from your face", "More colors"]) {
+  for (const fold of [
+    "Primary",
+    "Accent",
+    "Neutral",
+    "Metals",
+    "Your white and your dark",
+    "Keep away from your face",
+    "More colors",
+  ]) {
     await app.tap(fold);
   }
   await stop("palette-more", app.button(/^Moss, /));

@@ -7,7 +7,7 @@ import {
   saveDocuments,
 } from "@react-native-documents/picker";
 import Share from "react-native-share";
-import { OUTBOX, pathOf, removeQuietly } from "../tempFiles";
+import { OUTBOX, pathOf, removeQuietly, sweepTemporary } from "../tempFiles";
 import type { Files } from "./types";
 
 function nullIfCancelled(error: unknown): null {
@@ -46,11 +46,13 @@ export const files: Files = {
 
   async openText(maxBytes) {
     // Any type: a backup that went through a chat app may have lost its own.
-    const [chosen] = (await pick({ mode: "open" }).catch(nullIfCancelled)) ?? [];
+    // Import mode gives iOS a copy, which matters because `keepLocalCopy` there moves its source.
+    const [chosen] = (await pick({ mode: "import" }).catch(nullIfCancelled)) ?? [];
     if (!chosen) {
       return { kind: "cancelled" };
     }
     if ((chosen.size ?? 0) > maxBytes) {
+      await sweepTemporary();
       return { kind: "tooLarge" };
     }
     const [copy] = await keepLocalCopy({

@@ -27,6 +27,7 @@ export function HairCorrection({ analysis }: { analysis: MeasuredAnalysis }): Re
     <>
       <Txt kind="small">{t("app.result.hairHint")}</Txt>
       <SwatchChoice
+        strip
         label={t("app.result.naturalHair")}
         colors={shades}
         value={analysis.hairHex}

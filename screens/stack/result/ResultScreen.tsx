@@ -38,18 +38,33 @@ export function ResultScreen({ route }: ScreenProps<"Result">): ReactElement {
   const { skinHex, eyeHex, hairHex, undertone, runnerUp } = analysis;
   const measured = analysis.source === "user" ? null : analysis;
   const hairName = t(measured?.hairSource === "brows" ? "app.result.brows" : "app.result.hair");
+
+  const openCapsule = (): void => {
+    dispatch(buildCapsule());
+    go.toTab("Capsule");
+  };
   const footer = isActive ? (
-    <PillButton label={t("app.result.viewPalette")} onPress={() => go.toTab("Palette")} />
+    <View className="flex-row flex-wrap gap-2">
+      {!readOnly && (
+        <PillButton
+          kind="outlined"
+          className="max-w-full grow"
+          label={t("capsule.build")}
+          onPress={openCapsule}
+        />
+      )}
+      <PillButton
+        className="max-w-full grow"
+        label={t("app.result.viewPalette")}
+        onPress={() => go.toTab("Palette")}
+      />
+    </View>
   ) : (
     <PillButton
       label={t("app.history.setActive")}
       onPress={() => dispatch(activateAnalysis(analysisId))}
     />
   );
-  const openCapsule = (): void => {
-    dispatch(buildCapsule());
-    go.toTab("Capsule");
-  };
 
   return (
     <Page title={t("app.result.title")} onBack={go.back} footer={footer}>
@@ -94,7 +109,7 @@ export function ResultScreen({ route }: ScreenProps<"Result">): ReactElement {
             hint={t("palette.compare.hint")}
             onPress={() => go.to("Compare", { analysisId })}
           />
-          <PillButton kind="outlined" label={t("capsule.build")} onPress={openCapsule} />
+
           <PillButton
             kind="outlined"
             label={t("app.result.retake")}

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">ColorAnalysisWardrobe</string>
+    <string name="app_name">Color Wardrobe</string>
 </resources>
