@@ -1,3 +1,4 @@
+import { useState } from "react";
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Modal from "react-native-modal";
@@ -5,6 +6,9 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "../theme/useColors";
 import { ToastHost } from "./ToastHost";
+
+/** The second half of a double tap lands on the backdrop, and must not close what the first opened. */
+const DOUBLE_TAP_MS = 500;
 
 interface Props {
   label: string;
@@ -29,12 +33,13 @@ export function Overlay({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const duration = useReducedMotion() ? 1 : 200;
+  const [openedAt] = useState(Date.now);
+const duration = useReducedMotion() ? 1 : 200;
   return (
     <Modal
       isVisible={visible}
       aria-label={label}
-      onBackdropPress={onDismiss}
+      onBackdropPress={() => Date.now() - openedAt > DOUBLE_TAP_MS && onDismiss()}
       onBackButtonPress={onDismiss}
       onModalHide={onHidden}
       animationIn={sheet ? "slideInUp" : "fadeIn"}

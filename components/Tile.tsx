@@ -22,7 +22,7 @@ interface Props {
 /** A swatch with its caption beneath. It springs when pressed, unless motion is reduced. */
 export function Tile({ color, note, wide, picture, onPress }: Props): ReactElement {
   const scale = useSharedValue(1);
-  const spring = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }), [scale]);
+  const spring = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const label = [color.name, note, say(describeColor(color.hex))].filter(Boolean).join(", ");
   const face = (
     <>

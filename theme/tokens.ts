@@ -37,7 +37,7 @@ export const DARK: Colors = {
   page: INK,
   card: "#3A3E52",
   tray: "#181818",
-  wash: "#34454F",
+  wash: "#2F3F4A",
   text: WHITE,
   quiet: "#C9C9C9",
   line: "#5B6078",

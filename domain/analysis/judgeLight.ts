@@ -6,6 +6,7 @@ import type { LightEstimate } from "./estimateLight";
 export interface LightCues {
   frameMean: number;
   highlight: number;
+  burntShare: number;
   /** The luminance of the eye whites, or null if they cannot be seen. */
   eyeWhite: number | null;
   eyeOpening: number;
@@ -20,6 +21,8 @@ const DIM_EYES = 0.085;
 /** Lids closer than this shade the eye whites, which then read as low as two thirds of that. */
 const NARROWED = 0.13;
 const MAX_CLIPPED_SHARE = 0.3;
+/** Deep skin does not clip when overexposed, but the eye whites glare and the background burns. */
+const GLARE = { eyeWhite: 0.65, burntShare: 0.35 };
 const MAX_CAST = 0.45;
 /** One cheek two and a half times as bright as the other. */
 const MAX_SIDE_GAP = Math.log(2.5);
@@ -29,9 +32,13 @@ const POOR_LIGHT_DOUBT = 2.1;
 /** The first issue is the one to fix first. */
 function issueOf(cues: LightCues): LightIssue | null {
   const dimBelow = cues.eyeOpening < NARROWED ? DIM_EYES * 0.67 : DIM_EYES;
+  const glares = (cues.eyeWhite ?? 0) > GLARE.eyeWhite && cues.burntShare > GLARE.burntShare;
   const issues: [LightIssue, boolean][] = [
     ["dim", cues.frameMean < FRAME_LIMITS.dark || (cues.eyeWhite ?? cues.highlight / 2) < dimBelow],
-    ["blownOut", cues.frameMean > FRAME_LIMITS.bright || cues.clippedShare > MAX_CLIPPED_SHARE],
+    [
+      "blownOut",
+      cues.frameMean > FRAME_LIMITS.bright || cues.clippedShare > MAX_CLIPPED_SHARE || glares,
+    ],
     ["colored", cues.light.strength > MAX_CAST],
     ["sideLit", cues.sideGap > MAX_SIDE_GAP],
   ];

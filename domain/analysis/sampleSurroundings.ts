@@ -1,4 +1,4 @@
-import { band, luminance, meanOf } from "../color/linear";
+import { band, isClipped, luminance, meanOf } from "../color/linear";
 import type { Linear } from "../color/linear";
 import type { Pixels } from "../color/pixels";
 import type { Face } from "./face";
@@ -16,6 +16,8 @@ export interface Surroundings {
   frameMean: number;
   /** The luminance of the frame's brightest fiftieth. */
   highlight: number;
+  /** The share of the frame that is too bright to hold any detail. */
+  burntShare: number;
 }
 
 export function sampleSurroundings(pixels: Pixels, face: Face, skin: Linear): Surroundings {
@@ -38,6 +40,7 @@ export function sampleSurroundings(pixels: Pixels, face: Face, skin: Linear): Su
       sample => tintGap(tintOf(sample), skinTint) > 0.45,
     ),
     frameMean: total / frame.length,
+    burntShare: frame.filter(isClipped).length / frame.length,
     highlight: luminance(meanOf(band(frame, luminance, 0.98, 1))),
   };
 }

@@ -58,7 +58,7 @@ export function describeColor(hex: string): Message {
       : message("color.gray", { lightness });
   }
   // Dark colors cannot hold much chroma, so they count as rich with less.
-  const strength = c / Math.min(1, l / 55);
+  const strength = c / Math.min(1, l / 45);
   const clarity = strength < 9 ? (l > 80 ? "soft" : "muted") : strength < 16 ? "rich" : "vivid";
   return message("color.description", {
     lightness,

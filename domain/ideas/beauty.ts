@@ -73,7 +73,7 @@ const MAKEUP: Record<Season, Record<Depth, Shades>> = {
     deep: [
       ["Burgundy", "Plum", "Cherry"],
       ["Berry", "Magenta"],
-      ["Purple", "Cobalt", "Emerald"],
+      ["Purple", "Cobalt", "Pine"],
     ],
   },
 };

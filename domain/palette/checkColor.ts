@@ -3,8 +3,8 @@ import type { Lab } from "../color/convert";
 import { message } from "../message";
 import type { Message } from "../message";
 import type { NamedColor } from "../model/paletteColor";
-import { seasonOf } from "../model/seasons";
 import { minBy } from "../numbers";
+import { differences } from "./differences";
 import { keepAway } from "./extras";
 import { allColors } from "./makePalette";
 import type { Palette } from "./makePalette";
@@ -52,43 +52,24 @@ function rangeOf(palette: Palette): Lab[] {
   ];
 }
 
-/** The one or two ways in which a color most differs from the nearest of the user's own. */
-function differences(palette: Palette, color: Lab, own: Lab): Message[] {
-  const chroma = Math.hypot(color.a, color.b);
-  const ownChroma = Math.hypot(own.a, own.b);
-  const scale = 1 + 0.045 * Math.min(chroma, ownChroma);
-  // With chroma set equal, what is left of the gap is hue. Warm lies toward yellow-orange.
-  const equal = chroma > 8 && ownChroma > 8 ? ownChroma / chroma : 1;
-  const warmer = 0.25 * (color.a * equal - own.a) + (color.b * equal - own.b);
-  // A hue that is off in the season's own direction is not its fault to name.
-  const isWarmSeason = ["spring", "autumn"].includes(seasonOf(palette.subtype));
-  const temperature = (warmer > 0 === isWarmSeason ? 0.3 : 1) * (warmer / Math.sqrt(scale));
-  const ways = [
-    { size: temperature, words: ["warmer", "cooler"] },
-    { size: (chroma - ownChroma) / scale, words: ["brighter", "softer"] },
-    { size: color.l - own.l, words: ["lighter", "deeper"] },
-  ].sort((a, b) => Math.abs(b.size) - Math.abs(a.size));
-  return ways
-    .filter(({ size }, i) => i === 0 || (i === 1 && Math.abs(size) > Math.abs(ways[0].size) / 2))
-    .map(({ size, words }) => message(`palette.check.way.${words[size > 0 ? 0 : 1]}`));
-}
-
 /** Builds the range once, for checking many colors against one palette. */
 export function colorChecker(palette: Palette): (hex: string) => ColorCheck {
   const range = rangeOf(palette);
   const hard = keepAway(palette).map(({ avoid }) => toLab(avoid.hex));
   return hex => {
     const color = toLab(hex);
-    const gap = Math.min(...range.map(lab => deltaE(color, lab)));
+    // CIEDE2000 discounts lightness by 1.75 at most, so most of the range need not be measured.
+    const near = range.filter(({ l }) => Math.abs(l - color.l) <= GOOD * 1.75);
+    const gap = Math.min(...near.map(lab => deltaE(color, lab)));
     const isHard = hard.some(lab => deltaE(color, lab) < gap * 0.75);
     const verdict = isHard || gap > GOOD ? "away" : gap > GREAT ? "good" : "great";
     // Someone holding a colorful garment wants a color in its place, not the nearest gray.
-    const wantsColor = gap > GOOD && toOklch(hex).c > 7;
+    const wantsColor = gap > GOOD && toOklch(hex).c > 11;
     const nearest = minBy(
       allColors(palette),
       own => deltaE(color, own.hex) + (wantsColor && isNeutral(palette, own.hex) ? 5 : 0),
     );
-    const [first, second] = differences(palette, color, toLab(nearest.hex));
+    const [first, second] = differences(palette, hex, nearest.hex).map(way => message(`palette.check.way.${way}`));
     const how = second ? message("palette.check.both", { first, second }) : first;
     return { verdict, reason: message(`palette.check.reason.${verdict}`, { how }), nearest };
   };

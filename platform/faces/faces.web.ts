@@ -41,7 +41,9 @@ async function load(): Promise<Human> {
       description: off,
     },
   });
-  await human.load();
+  // Otherwise a model that failed to arrive earlier would be taken from the library's cache.
+human.env.initial = true;
+await human.load();
   // The library only logs a model that failed to arrive, and would then find no face anywhere.
   if (!["blazeface", "facemesh"].every(model => human.models.loaded().includes(model))) {
     throw new Error("The face models did not load");

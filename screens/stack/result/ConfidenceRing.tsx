@@ -20,7 +20,6 @@ export function ConfidenceRing({ confidence }: { confidence: number }): ReactEle
   useAnimatedReaction(
     () => Math.round(filled.get()),
     value => scheduleOnRN(setShown, value),
-    [filled],
   );
   return (
     <View

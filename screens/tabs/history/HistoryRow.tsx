@@ -35,7 +35,9 @@ function Entry({ analysis, isActive }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const rows = useAppSelector(state => state.paletteColors);
   const swipeable = useRef<SwipeableMethods>(null);
-  const { id } = analysis;
+  // In a browser, letting go of a swipe also counts as a click.
+const isSwiping = useRef(false);
+const { id } = analysis;
   const date = dayjs(analysis.createdAt).format(t("app.history.dateFormat"));
   const title = isComplete(analysis)
     ? t(`common.subtype.${analysis.subtype}`)
@@ -72,13 +74,15 @@ function Entry({ analysis, isActive }: Props): ReactElement {
         ref={swipeable}
         renderRightActions={underneath}
         overshootRight={false}
+onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+onSwipeableClose={() => (isSwiping.current = false)}
         onSwipeableOpen={() => void remove()}
       >
         <Card>
           {isComplete(analysis) ? (
             <Tap
               label={`${title}, ${date}`}
-              onPress={() => go.to("Result", { analysisId: id, readOnly: true })}
+              onPress={() => !isSwiping.current && go.to("Result", { analysisId: id, readOnly: true })}
               className="gap-2"
             >
               {heading(

@@ -1,0 +1,16 @@
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+
+export const SHARED = join(__dirname, "../../../shared");
+
+/** For tests on the reference data, which is not part of the repository. */
+export const testWithShared = (name, run) =>
+  existsSync(SHARED) ? test(name, run) : test.skip(`${name} (skipped: ../shared is not here)`, run);
+
+/** The rows of a tab-separated file, less its first line. */
+export const sharedTable = path =>
+  readFileSync(join(SHARED, path), "utf8")
+    .split("\n")
+    .slice(1)
+    .filter(Boolean)
+    .map(line => line.split("\t"));

@@ -1,0 +1,66 @@
+import fc from "fast-check";
+import { encode } from "jpeg-js";
+import { anyHex } from "../../../__tests__/support/arbitraries";
+import "../../../locales/i18n";
+import { say } from "../../../utils/say";
+import { typedHexSchema } from "../../model/fields";
+import { deltaE } from "../convert";
+import { describeColor } from "../describe";
+import { linearToHex } from "../linear";
+import { colorNamed, nameColor, wordsFor } from "../names";
+import { decodeJpeg, lightAt } from "../pixels";
+
+test.each([
+  ["#1F2A44", "Navy", "blue", "very dark, muted blue"],
+  ["#1B5E60", "Dark Turquoise", "blue", "dark, muted blue-green"],
+  ["#A8461F", "Rust", "orange", "dark, rich red-orange"],
+  ["#C19A6B", "Camel", "brown", "medium, muted brown"],
+  ["#FF0000", "Red", "red", "medium, vivid red"],
+  ["#000000", "Black", "black", "black"],
+  ["#FFFFFF", "White", "white", "white"],
+  ["#8C8C8C", "Gray", "gray", "medium gray"],
+])("%s is %s", (hex, name, basic, description) => {
+  expect(nameColor(hex).name).toBe(name);
+  expect(wordsFor(nameColor(hex)).basic).toBe(basic);
+  expect(say(describeColor(hex))).toBe(description);
+});
+
+test("any hex has a name that is close to it, and a description", () => {
+  fc.assert(
+    fc.property(anyHex, hex => {
+      expect(deltaE(hex, colorNamed(nameColor(hex).name).hex)).toBeLessThan(18);
+      expect(say(describeColor(hex))).toMatch(/^[a-z ,-]+$/);
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test("a hex is taken as people type it", () => {
+  expect(
+    [" 1f2a44 ", "#1F2a44", "\u00a0#1f2a44\n"].map(text => typedHexSchema.parse(text)),
+  ).toEqual(Array(3).fill("#1F2A44"));
+  expect(
+    ["", "#123", "#1F2A4G", "##1F2A44", "1F2A44FF"].filter(
+      text => typedHexSchema.safeParse(text).success,
+    ),
+  ).toEqual([]);
+});
+
+// fluttercandies/flutter_image_compress#411
+test("a JPEG that is still Display P3 after resizing is converted", () => {
+  const data = Buffer.from(Array(64).fill([192, 145, 108, 255]).flat());
+  const plain = encode({ width: 8, height: 8, data }, 100).data;
+  const profile = Buffer.concat([
+    Buffer.from("ICC_PROFILE\0\x01\x01desc\0"),
+    Buffer.from("Display P3", "utf16le"),
+  ]);
+  const tagged = Buffer.concat([
+    plain.subarray(0, 2),
+    Buffer.from([0xff, 0xe2, 0, profile.length + 2]),
+    profile,
+    plain.subarray(2),
+  ]);
+  const colorOf = jpeg => linearToHex(lightAt(decodeJpeg(jpeg), 4, 4));
+  expect(deltaE(colorOf(plain), "#C0916C")).toBeLessThan(1);
+  expect(deltaE(colorOf(tagged), "#C98E66")).toBeLessThan(1);
+});

@@ -1,0 +1,76 @@
+import fc from "fast-check";
+import { DEFAULT_SHOP_PREFS, urlTemplateSchema } from "../../model/shopPrefs";
+import { learnShop } from "../learnShop";
+import { shopsIn } from "../listShops";
+import { REGIONS } from "../regions";
+import { fillTemplate } from "../searchUrl";
+
+test.each([
+  ["https://shop.example/s?q=blue+shirt", "https://shop.example/s?q=rust+jacket"],
+  [
+    "  SHOP.example/s?q=Blue%20Shirt&type=product \n",
+    "https://shop.example/s?q=rust%20jacket&type=product",
+  ],
+  [
+    "Look at this! https://shop.example/search/blue-shirt.html via Safari",
+    "https://shop.example/search/rust-jacket.html",
+  ],
+  [
+    "https://shop.example/#/find?text=blue%20shirt",
+    "https://shop.example/#/find?text=rust%20jacket",
+  ],
+  [
+    "https://shop.example/s?q=blue+shirt&utm_source=a&utm_term=blue+shirt&gclid=1&fbclid=2&tag=me-20&page=3#top",
+    "https://shop.example/s?q=rust+jacket",
+  ],
+  [
+    "https://shop.example/s/ref=nb_sb?k=blue+shirt&crid=2M&sprefix=blue+sh&x=a81f3c9e77d04b12aa",
+    "https://shop.example/s?k=rust+jacket",
+  ],
+  [
+    "https://shop.example/s;jsessionid=12?q=blue+shirt&f[]=a|b",
+    "https://shop.example/s?q=rust+jacket&f%5B%5D=a%7Cb",
+  ],
+])("%j teaches %s", (pasted, url) => {
+  expect(fillTemplate(learnShop(pasted, " Blue shirt "), "rust jacket")).toBe(url);
+});
+
+test("accents are matched however they are encoded", () => {
+  expect(
+    learnShop("https://shop.example/s?q=robe+d%27%C3%A9t%C3%A9", "robe d’été").searchUrlTemplate,
+  ).toBe("https://shop.example/s?q={query}");
+});
+
+test.each([
+  ["http://shop.example/s?q=blue", "blue", "notHttps"],
+  ["ftp://shop.example/blue", "blue", "notHttps"],
+  ["mailto:blue", "blue", "notHttps"],
+  ["https://me:secret@shop.example/s?q=blue", "blue", "hasLogin"],
+  ["not an address", "blue", "notAnAddress"],
+  ["", "blue", "notAnAddress"],
+  ["https://blue.example/", "blue", "wordsNotFound"],
+  ["https://shop.example/s?q=red", "blue", "wordsNotFound"],
+  ["https://shop.example/s?q=blue", " ", "noWords"],
+  [`https://shop.example/s?q=${"a".repeat(5000)}`, "a", "tooLong"],
+])("refusal %#", (pasted, words, problem) => {
+  expect(learnShop(pasted, words)).toEqual({ problem });
+});
+
+test("every bundled address can be learned back from one search", () => {
+  for (const shop of REGIONS.flatMap(region => shopsIn(region, DEFAULT_SHOP_PREFS))) {
+    expect(learnShop(fillTemplate(shop, "blue shirt"), "blue shirt").searchUrlTemplate).toBe(
+      shop.searchUrlTemplate,
+    );
+  }
+});
+
+test("whatever is pasted gives a valid template on the same host, or a problem", () => {
+  fc.assert(
+    fc.property(fc.string({ unit: "binary" }), fc.string(), (before, after) => {
+      const learned = learnShop(`https://shop.example/${before}?q=blue&${after}`, "blue");
+      const template = learned.problem ? "https://shop.example/{query}" : learned.searchUrlTemplate;
+      expect(urlTemplateSchema.parse(template)).toMatch(/^https:\/\/shop\.example\//);
+    }),
+    { numRuns: 300 },
+  );
+});
