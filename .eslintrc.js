@@ -53,13 +53,18 @@ module.exports = {
   rules: {
     "import/no-restricted-paths": ["error", { zones: oneWay }],
     quotes: "off",
-    "no-void": ["error", { allowAsStatement: true }],
+    // `void` marks a promise that is left to run on purpose.
+    "no-void": "off",
   },
   overrides: [
     {
       files: ["*.ts", "*.tsx"],
       rules: {
         "@typescript-eslint/no-explicit-any": "error",
+        "@typescript-eslint/no-unused-vars": [
+          "error",
+          { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+        ],
         "@typescript-eslint/explicit-module-boundary-types": "error",
       },
     },

@@ -2,7 +2,7 @@ import { defineConfig } from "@playwright/test";
 import { launchOptions } from "./scripts/chromium";
 
 export default defineConfig({
-  // The benchmark and the screenshots reuse the tests' set-up, and run only when asked for.
+  // The benchmark, the screenshots and the install check reuse the tests' set-up, and run only when asked for.
   projects: [
     { name: "tests", testDir: "e2e", testIgnore: "tools/**" },
     { name: "tools", testDir: "e2e/tools", timeout: 600_000, fullyParallel: false },

@@ -34,7 +34,7 @@ export function Overlay({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [openedAt] = useState(Date.now);
-const duration = useReducedMotion() ? 1 : 200;
+  const duration = useReducedMotion() ? 1 : 200;
   return (
     <Modal
       isVisible={visible}

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { aiResultSchema } from "../domain/api/aiResult";
 import type { AiResult } from "../domain/api/aiResult";
 import { SEASONS, UNDERTONES } from "../domain/model/seasons";

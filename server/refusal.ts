@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import type * as z from "zod";
 
 /** An answer that is safe to send and to log: a status and a fixed word, nothing from the request. */
 export class Refusal extends Error {

@@ -28,7 +28,7 @@ const mockUuid = () => `0A1B2C3D-0000-4000-8000-${String(++mockCount).padStart(1
 const mockIsIos = () => require("react-native").Platform.OS === "ios";
 const mockFileAt = uri =>
   uri.startsWith("file://") ? mockPhone.files.get(decodeURI(uri.slice(7))) : undefined;
-const mockWrite = (path, file) => (mockPhone.files.set(path, file), `file://${encodeURI(path)}`);
+const mockWrite = (path, file) => mockPhone.files.set(path, file) && `file://${encodeURI(path)}`;
 
 jest.mock("@dr.pogodin/react-native-fs", () => {
   const under = path =>

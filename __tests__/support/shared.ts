@@ -4,8 +4,12 @@ import { join } from "node:path";
 export const SHARED = join(__dirname, "../../../shared");
 
 /** For tests on the reference data, which is not part of the repository. */
-export const testWithShared = (name, run) =>
-  existsSync(SHARED) ? test(name, run) : test.skip(`${name} (skipped: ../shared is not here)`, run);
+export const testWithShared = (name, run) => {
+  if (!existsSync(SHARED)) {
+    console.warn(`Skipped, since ../shared is not here: ${name}`);
+  }
+  (existsSync(SHARED) ? test : test.skip)(name, run);
+};
 
 /** The rows of a tab-separated file, less its first line. */
 export const sharedTable = path =>

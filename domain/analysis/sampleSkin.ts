@@ -31,7 +31,12 @@ export function sampleSkin(pixels: Pixels, face: Face): SkinSamples {
   // A smile flushes the cheeks and pales the skin below them, so the two together hold steady.
   const lowerCheeks = bothSides({ left: 0.6, right: 0.88, top: 0.64, bottom: 1.12 });
   // The neck neither flushes nor wears makeup. Where it is covered, nothing there passes as skin.
-  const neck = sampleBox(pixels, face, { left: -0.45, right: 0.45, top: 2.25, bottom: 2.7 }, STEP);
+  const neck = sampleBox(
+    pixels,
+    face,
+    { left: -0.5, right: 0.5, top: 2.25, bottom: 2.85 },
+    STEP * 0.8,
+  );
 
   // A fringe or a beard cannot reach the nose and cheeks, so they say what this skin looks like.
   const bare = [...nose, ...cheeks.flat()];

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { typedHexSchema } from "../model/fields";
 import { SEASONS, UNDERTONES } from "../model/seasons";
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 const MAX_FRAMES = 30;
 const TYPE = /^\w{1,60}$/;

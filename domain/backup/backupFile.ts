@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { isComplete } from "../model/analysis";
 import { photoNameSchema } from "../model/capsuleItem";
 import { openSaved } from "../model/migrate";

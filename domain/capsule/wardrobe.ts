@@ -1,5 +1,7 @@
 import type { CapsuleItem } from "../model/capsuleItem";
 import { CATEGORIES } from "../model/categories";
+import { veganFor } from "./materials";
+import type { Material } from "./materials";
 
 /** The `analysisId` of a piece that belongs to no one analysis, and so shows with all of them. */
 export const NO_ANALYSIS = "none";
@@ -35,4 +37,11 @@ export function inDisplayOrder(capsule: readonly CapsuleItem[]): CapsuleItem[] {
       capsule.filter(item => item.origin !== "user" && item.category === category),
     ),
   ];
+}
+
+/** A suggestion in a vegan material. What the user owns is what it is. */
+export function madeVegan(item: CapsuleItem): CapsuleItem {
+  return item.vegan || isUsersOwn(item)
+    ? item
+    : { ...item, vegan: true, material: veganFor(item.material as Material) };
 }

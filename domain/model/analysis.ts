@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { PHOTO_ERRORS } from "../analysis/photoError";
 import { hexSchema, idSchema, instantSchema } from "./fields";
 import { readingSchema } from "./reading";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { CATEGORIES } from "./categories";
 import { hexSchema, idSchema, instantSchema } from "./fields";
 import { GROUPS } from "./paletteColor";

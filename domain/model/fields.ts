@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 export const idSchema = z.string().min(1).max(100);
 export const instantSchema = z.iso.datetime();

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { hexSchema, idSchema } from "./fields";
 
 export const GROUPS = ["primary", "accent", "neutral"] as const;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import type { Message } from "../message";
 import { hexSchema } from "./fields";
 import { CONTRASTS, SEASONS, SUBTYPES, UNDERTONES } from "./seasons";

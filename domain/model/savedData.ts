@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { analysisSchema } from "./analysis";
 import { capsuleItemSchema, itemDraftSchema } from "./capsuleItem";
 import { ideasSchema } from "./ideas";

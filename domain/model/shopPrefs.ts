@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { idSchema } from "./fields";
 
 /** Legal ASCII https, with `{query}` somewhere after a plain host name. */

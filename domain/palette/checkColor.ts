@@ -69,7 +69,9 @@ export function colorChecker(palette: Palette): (hex: string) => ColorCheck {
       allColors(palette),
       own => deltaE(color, own.hex) + (wantsColor && isNeutral(palette, own.hex) ? 5 : 0),
     );
-    const [first, second] = differences(palette, hex, nearest.hex).map(way => message(`palette.check.way.${way}`));
+    const [first, second] = differences(palette, hex, nearest.hex).map(way =>
+      message(`palette.check.way.${way}`),
+    );
     const how = second ? message("palette.check.both", { first, second }) : first;
     return { verdict, reason: message(`palette.check.reason.${verdict}`, { how }), nearest };
   };

@@ -23,7 +23,8 @@ export function differences(palette: Palette, hex: string, nearestHex: string): 
   const isKin = ({ c, h }: Lch): boolean =>
     color.c < NEUTRAL || (c >= NEUTRAL && Math.abs(hueTurn(color.h, h)) < FAMILY);
   const family = [nearest, ...own.filter(isKin)];
-  const span = (axis: "l" | "c"): number[] => family.map(other => other[axis]).sort((a, b) => a - b);
+  const span = (axis: "l" | "c"): number[] =>
+    family.map(other => other[axis]).sort((a, b) => a - b);
   const [levels, chromas] = [span("l"), span("c")];
   const isWarmSeason = ["spring", "autumn"].includes(seasonOf(palette.subtype));
   const tests: [Way, boolean][] = [
@@ -40,5 +41,7 @@ export function differences(palette: Palette, hex: string, nearestHex: string): 
   }
   // Inside the family's bounds on each count, it is off for that mix of depth and strength.
   const [lighter, brighter] = [color.l - nearest.l, (color.c - nearest.c) / 2];
-  return Math.abs(lighter) > Math.abs(brighter) ? [lighter > 0 ? "lighter" : "deeper"] : [brighter > 0 ? "brighter" : "softer"];
+  return Math.abs(lighter) > Math.abs(brighter)
+    ? [lighter > 0 ? "lighter" : "deeper"]
+    : [brighter > 0 ? "brighter" : "softer"];
 }

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { CATEGORIES } from "../model/categories";
 import { DEPARTMENTS } from "../model/profile";
 import { SPACE_STYLES, urlTemplateSchema } from "../model/shopPrefs";

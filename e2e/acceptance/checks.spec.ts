@@ -161,8 +161,10 @@ test("10. Vegan-only", async ({ app, page }) => {
   await app.toggle("Vegan only").click();
   await app.tap("Save");
   await app.tab("Capsule");
+  const [{ id }] = await app.saved("items");
   await app.tap("Regenerate");
-  await expect.poll(animal).toEqual([]);
+  await expect.poll(async () => (await app.saved("items"))[0].id).not.toBe(id);
+  expect(await animal()).toEqual([]);
   await app.tap((await app.saved("items"))[0].name);
   await app.tap("Shop this item");
   await page.getByRole("link").first().click();

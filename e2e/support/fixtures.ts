@@ -78,15 +78,14 @@ function driver(page, url, seen) {
 }
 
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern
-  model: async ({}, use) => {
+  model: async ({}, provide) => {
     const model = await standInModel();
-    await use(model);
+    await provide(model);
     await model.close();
   },
 
   /** The real backend and browser app. Any other address is answered here and recorded, never contacted. */
-  app: async ({ page, context, model }, use) => {
+  app: async ({ page, context, model }, provide) => {
     const server = await createServer(readSettings(model.settings), {
       webRoot: WEB_ROOT,
       log: { write() {} },
@@ -122,25 +121,28 @@ export const test = base.extend({
       window.liveBlobs = new Set();
       URL.createObjectURL = blob => {
         const address = createObjectURL(blob);
-        return blob.type.includes("javascript")
-          ? address
-          : (window.liveBlobs.add(address), address);
+        window.liveBlobs.add(address);
+        return address;
       };
-      URL.revokeObjectURL = address => (window.liveBlobs.delete(address), revokeObjectURL(address));
+      URL.revokeObjectURL = address => {
+        window.liveBlobs.delete(address);
+        revokeObjectURL(address);
+      };
     });
-    await use(driver(page, url, seen));
+    await provide(driver(page, url, seen));
     await context.close();
     server.server.closeAllConnections();
     await server.close();
     expect(seen.errors).toEqual([]);
   },
 
-  draw: async ({ browser }, use, info) => {
+  draw: async ({ browser }, provide, info) => {
     let count = 0;
-    await use(svg => photograph(browser, svg, info.outputPath(`drawing-${++count}.jpg`)));
+    await provide(svg => photograph(browser, svg, info.outputPath(`drawing-${++count}.jpg`)));
   },
-  selfie: ({ draw }, use) => draw(drawnPortrait(COLORINGS[0])).then(use),
-  dimSelfie: ({ draw }, use) => draw(drawnPortrait(COLORINGS[0], { exposure: 0.3 })).then(use),
+  selfie: ({ draw }, provide) => draw(drawnPortrait(COLORINGS[0])).then(provide),
+  dimSelfie: ({ draw }, provide) =>
+    draw(drawnPortrait(COLORINGS[0], { exposure: 0.3 })).then(provide),
 });
 
 export { expect };

@@ -201,10 +201,10 @@ test("ML Kit's contours become outlines, and missing ones are left out", async (
 
 // element-hq/element-ios#3190
 test("NetInfo pings nobody, and only a lost connection counts as offline", () => {
-  const report = isConnected => (
-    phone.netInfo.listeners[0]({ isConnected, isInternetReachable: false }),
-    network.isOffline()
-  );
+  const report = isConnected => {
+    phone.netInfo.listeners[0]({ isConnected, isInternetReachable: false });
+    return network.isOffline();
+  };
   expect(phone.netInfo.pings).toBe(false);
   expect([null, true, false, true].map(report)).toEqual([false, false, true, false]);
 });

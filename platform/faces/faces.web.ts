@@ -1,5 +1,6 @@
 import type { FaceResult, Human } from "@vladmandic/human";
 import type { DetectedFace, Outline } from "../../domain/analysis/face";
+import { photoAt } from "../heldPhotos.web";
 import type { FaceDetector } from "./types";
 
 /** The build copies the models and the WebAssembly here, so that nothing comes from a CDN. */
@@ -42,10 +43,10 @@ async function load(): Promise<Human> {
     },
   });
   // Otherwise a model that failed to arrive earlier would be taken from the library's cache.
-human.env.initial = true;
-await human.load();
+  human.env.initial = true;
+  await human.load();
   // The library only logs a model that failed to arrive, and would then find no face anywhere.
-  if (!["blazeface", "facemesh"].every(model => human.models.loaded().includes(model))) {
+  if (!human.models.stats().modelStats.every(model => model.loaded)) {
     throw new Error("The face models did not load");
   }
   return human;
@@ -78,12 +79,7 @@ export const faces: FaceDetector = {
   },
 
   async detect(jpeg) {
-    const [human, bitmap] = await Promise.all([
-      detector(),
-      fetch(jpeg.uri)
-        .then(response => response.blob())
-        .then(blob => createImageBitmap(blob)),
-    ]);
+    const [human, bitmap] = await Promise.all([detector(), createImageBitmap(photoAt(jpeg.uri))]);
     try {
       const { face, error } = await human.detect(bitmap);
       if (error) {

@@ -1,10 +1,10 @@
-import { dropAllBlobs, dropBlob, holdBlob } from "../blobUrls.web";
+import { dropAllPhotos, dropPhoto, holdPhoto } from "../heldPhotos.web";
 import { chooseFile } from "../chooseFile.web";
 import type { PhotoPicker, PhotoSource, PickResult } from "./types";
 import { showViewfinder } from "./viewfinder.web";
 
 function picked(photo: Blob | null): PickResult {
-  return photo ? { kind: "picked", uri: holdBlob(photo) } : { kind: "cancelled" };
+  return photo ? { kind: "picked", uri: holdPhoto(photo) } : { kind: "cancelled" };
 }
 
 async function fromCamera(source: PhotoSource): Promise<PickResult> {
@@ -27,6 +27,6 @@ export const picker: PhotoPicker = {
   pick: async source =>
     source === "library" ? picked(await chooseFile("image/*")) : fromCamera(source),
   openSettings: async () => false,
-  discard: async uri => dropBlob(uri),
-  sweep: async () => dropAllBlobs(),
+  discard: async uri => dropPhoto(uri),
+  sweep: async () => dropAllPhotos(),
 };

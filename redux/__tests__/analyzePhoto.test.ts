@@ -28,7 +28,7 @@ async function phone(
   { url = null, faces = [detected], agreed = true, offline = false } = {},
 ) {
   const files = new Set();
-  const made = name => (files.add(name), name);
+  const made = name => files.add(name) && name;
   const services = fakeServices({
     picker: {
       pick: async () => ({ kind: "picked", uri: made("original") }),
@@ -64,7 +64,12 @@ async function phone(
   };
   /** Runs once, when the analysis reaches a stage. */
   const at = (stage, act) => {
-    const stop = store.subscribe(() => store.getState().run.stage === stage && (stop(), act()));
+    const stop = store.subscribe(() => {
+      if (store.getState().run.stage === stage) {
+        stop();
+        act();
+      }
+    });
   };
   return { store, services, analyze, at };
 }
@@ -74,7 +79,10 @@ async function realBackend(settings = {}) {
   const server = await createServer(readSettings({ ...model.settings, ...settings }), {
     log: { write() {} },
   });
-  closers.push(model.close, () => (server.server.closeAllConnections(), server.close()));
+  closers.push(model.close, () => {
+    server.server.closeAllConnections();
+    return server.close();
+  });
   return { model, url: await server.listen({ host: "127.0.0.1", port: 0 }) };
 }
 

@@ -1,16 +1,22 @@
 import fc from "fast-check";
 import { flush, launch } from "../../__tests__/support/fakeServices";
 import { analyzeColoring, COLORINGS, usedStore } from "../../__tests__/support/sampleData";
+import { VEGAN_MATERIALS } from "../../domain/capsule/materials";
 import { isUsersOwn, progressOf } from "../../domain/capsule/wardrobe";
 import { STATUSES } from "../../domain/model/capsuleItem";
 import { CAPSULE_SIZES } from "../../domain/model/profile";
 import { SUBTYPES } from "../../domain/model/seasons";
-import { activateAnalysis, chooseSubtype, deleteAnalysis } from "../analysis/results";
+import { activateAnalysis, chooseSubtype, correctHair, deleteAnalysis } from "../analysis/results";
 import { refreshIdeas } from "../capsule/ideas";
 import { addOwnItem, deleteOwnItem, editItem } from "../capsule/pieces";
 import { buildCapsule, regenerateCapsule, savePreferences } from "../capsule/suggestions";
 import { chooseBackup, restoreBackup, saveBackup } from "../data/backup";
-import { selectActiveAnalysis, selectCapsule, selectPreferences } from "../selectors";
+import {
+  selectActiveAnalysis,
+  selectCapsule,
+  selectPalette,
+  selectPreferences,
+} from "../selectors";
 
 const STEPS = [
   "analyze",
@@ -113,10 +119,10 @@ test("deleting the active analysis activates the most recent one left", async ()
   const { store } = await usedStore({ analyses: 3 });
   const [oldest, middle, newest] = store.getState().analyses.map(({ id }) => id);
   store.dispatch(activateAnalysis(middle));
-  const after = id => (
-    store.dispatch(deleteAnalysis(id)),
-    store.getState().profile.activeAnalysisId
-  );
+  const after = id => {
+    store.dispatch(deleteAnalysis(id));
+    return store.getState().profile.activeAnalysisId;
+  };
   expect([after(middle), after(newest), after(oldest)]).toEqual([newest, oldest, null]);
 });
 
@@ -125,4 +131,29 @@ test("Build capsule leaves a capsule alone, and with all skipped it reads 0 of 0
   store.getState().items.forEach(({ id }) => store.dispatch(editItem(id, { status: "skipped" })));
   store.dispatch(buildCapsule());
   expect(progressOf(selectCapsule(store.getState()))).toEqual({ owned: 0, of: 0 });
+});
+
+test("turning vegan-only on changes the materials of suggestions, and not of what is owned", async () => {
+  const { store } = await usedStore();
+  const { id } = store.getState().items.find(({ vegan }) => !vegan);
+  store.dispatch(editItem(id, { status: "owned" }));
+  const names = store.getState().items.map(({ name }) => name);
+  store.dispatch(savePreferences({ ...selectPreferences(store.getState()), veganOnly: true }));
+  const { items } = store.getState();
+  expect(items.filter(({ material }) => !VEGAN_MATERIALS.includes(material))).toMatchObject([
+    { id, vegan: false },
+  ]);
+  expect(items.map(({ name }) => name)).toEqual(names);
+});
+
+test("correcting the hair moves an unmarked capsule to the new palette, and leaves a marked one", async () => {
+  const { store } = await usedStore();
+  const correct = hex => store.dispatch(correctHair(selectActiveAnalysis(store.getState()), hex));
+  correct("#C9A870");
+  const hexes = selectPalette(store.getState()).colors.map(({ hex }) => hex);
+  expect(store.getState().items.filter(({ colorHex }) => !hexes.includes(colorHex))).toEqual([]);
+  store.dispatch(editItem(store.getState().items[0].id, { status: "wishlist" }));
+  const { items } = store.getState();
+  correct("#1B1716");
+  expect(store.getState().items).toEqual(items);
 });

@@ -1,4 +1,5 @@
 import { withHair } from "../../domain/analysis/revise";
+import { marksAtRisk } from "../../domain/capsule/wardrobe";
 import { message } from "../../domain/message";
 import { isComplete } from "../../domain/model/analysis";
 import type { CompleteAnalysis, MeasuredAnalysis } from "../../domain/model/analysis";
@@ -7,7 +8,8 @@ import type { Subtype } from "../../domain/model/seasons";
 import { neighborOf } from "../../domain/palette/findSubtypes";
 import { makePalette } from "../../domain/palette/makePalette";
 import { analysisCompleted, analysisDeleted } from "../actions";
-import { findComplete, selectActiveId } from "../selectors";
+import { regenerateCapsule } from "../capsule/suggestions";
+import { findComplete, selectActiveId, selectCapsule, selectIsCapsuleBuilt } from "../selectors";
 import { profileChanged } from "../slices/profile";
 import type { AppThunk } from "../store";
 
@@ -59,11 +61,15 @@ export function chooseSubtype(
 
 /** The device's rules then decide the season, so the result is the device's even after an AI one. */
 export function correctHair(analysis: MeasuredAnalysis, hairHex: string): AppThunk {
-  return (dispatch, _getState, { say }) => {
+  return (dispatch, getState, { say }) => {
     const { reasons, ...reading } = withHair(analysis, hairHex);
     dispatch(
       completeAnalysis({ ...analysis, ...reading, source: "device", reasoning: reasons.map(say) }),
     );
+    // A capsule follows the new palette, unless that would cost a Wishlist mark or a note.
+    if (selectIsCapsuleBuilt(getState()) && marksAtRisk(selectCapsule(getState())) === 0) {
+      dispatch(regenerateCapsule());
+    }
   };
 }
 

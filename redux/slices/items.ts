@@ -1,8 +1,9 @@
 import { createSlice, original } from "@reduxjs/toolkit";
 import type { PayloadAction } from "@reduxjs/toolkit";
-import { isInCapsule, isUsersOwn } from "../../domain/capsule/wardrobe";
+import { isInCapsule, isUsersOwn, madeVegan } from "../../domain/capsule/wardrobe";
 import type { CapsuleItem } from "../../domain/model/capsuleItem";
 import { analysisDeleted } from "../actions";
+import { profileChanged } from "./profile";
 
 // Reducers here search `original(state)`, which spares Immer a proxy for every row.
 export const items = createSlice({
@@ -27,9 +28,13 @@ export const items = createSlice({
     ],
   },
   extraReducers: builder =>
-    builder.addCase(analysisDeleted, (state, { payload }) =>
-      original(state)!.filter(item => isUsersOwn(item) || item.analysisId !== payload.id),
-    ),
+    builder
+      .addCase(analysisDeleted, (state, { payload }) =>
+        original(state)!.filter(item => isUsersOwn(item) || item.analysisId !== payload.id),
+      )
+      .addCase(profileChanged, (state, { payload }) =>
+        payload.veganOnly ? original(state)!.map(madeVegan) : state,
+      ),
 });
 
 export const { itemAdded, itemChanged, ownItemDeleted, suggestionsReplaced } = items.actions;

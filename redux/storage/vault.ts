@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { openSaved } from "../../domain/model/migrate";
 import { FORMAT_VERSION } from "../../domain/model/savedData";
 import type { SavedData } from "../../domain/model/savedData";

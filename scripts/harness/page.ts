@@ -6,7 +6,7 @@ import { LONG_EDGE } from "../../domain/analysis/photoFile";
 import { workingEdge } from "../../domain/analysis/workingSize";
 import type { ExplainedReading } from "../../domain/model/reading";
 import { makePalette } from "../../domain/palette/makePalette";
-import { holdBlob } from "../../platform/blobUrls.web";
+import { holdPhoto } from "../../platform/heldPhotos.web";
 import { faces } from "../../platform/faces/faces.web";
 import { images } from "../../platform/images/images.web";
 import { picker } from "../../platform/picker/picker.web";
@@ -64,7 +64,7 @@ export type Tasks = typeof tasks;
 Object.assign(globalThis, {
   async runTask(name: keyof Tasks, alteration: AlterationName | null) {
     const file = document.querySelector("input")!.files![0];
-    return tasks[name](holdBlob(alteration ? await alter(file, alteration) : file)).finally(
+    return tasks[name](holdPhoto(alteration ? await alter(file, alteration) : file)).finally(
       picker.sweep,
     );
   },

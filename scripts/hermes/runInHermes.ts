@@ -6,6 +6,14 @@ import { transformSync } from "@babel/core";
 import { buildSync } from "esbuild";
 import { hermesTool } from "./hermesTool";
 
+const NEWER_THAN_THE_VM = [
+  "classes",
+  "block-scoping",
+  "arrow-functions",
+  "async-to-generator",
+  "unicode-property-regex",
+].map(name => `transform-${name}`);
+
 /** Runs a module's exported `run(input)` in the Hermes VM, and returns its result through JSON. */
 export function runInHermes<Result>(module: string, input: unknown): Result {
   const { outputFiles } = buildSync({
@@ -18,12 +26,14 @@ export function runInHermes<Result>(module: string, input: unknown): Result {
     write: false,
     target: "es2019",
   });
-  // This VM is older than the app's, and has no class syntax or block scope.
+
   const { code } = transformSync(outputFiles[0].text, {
     babelrc: false,
     configFile: false,
     compact: true,
-    presets: [["@babel/preset-env", { targets: "ie 11", modules: false }]],
+    presets: [
+      ["@babel/preset-env", { targets: "node 10", include: NEWER_THAN_THE_VM, modules: false }],
+    ],
   })!;
   const folder = mkdtempSync(join(tmpdir(), "wardrobe-hermes-"));
   try {

@@ -42,8 +42,8 @@ test.each([
   ["Soft Autumn", "#FF1493", /(cooler and brighter|brighter and cooler)/],
   ["True Winter", "#C98A4B", /warmer/],
   ["True Winter", "#C39A5E", /is warmer/],
-["True Autumn", "#FF2D95", /cooler and brighter/],
-["Light Spring", "#101014", /deeper/],
+  ["True Autumn", "#FF2D95", /cooler and brighter/],
+  ["Light Spring", "#101014", /deeper/],
   ["Bright Spring", "#9C8A94", /softer/],
 ])("%s is told why %s is better away from the face", (subtype, hex, reason) => {
   const answer = colorChecker(makePalette(subtype, 35))(hex);

@@ -36,8 +36,8 @@ function Entry({ analysis, isActive }: Props): ReactElement {
   const rows = useAppSelector(state => state.paletteColors);
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, letting go of a swipe also counts as a click.
-const isSwiping = useRef(false);
-const { id } = analysis;
+  const isSwiping = useRef(false);
+  const { id } = analysis;
   const date = dayjs(analysis.createdAt).format(t("app.history.dateFormat"));
   const title = isComplete(analysis)
     ? t(`common.subtype.${analysis.subtype}`)
@@ -74,15 +74,17 @@ const { id } = analysis;
         ref={swipeable}
         renderRightActions={underneath}
         overshootRight={false}
-onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-onSwipeableClose={() => (isSwiping.current = false)}
+        onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+        onSwipeableClose={() => (isSwiping.current = false)}
         onSwipeableOpen={() => void remove()}
       >
         <Card>
           {isComplete(analysis) ? (
             <Tap
               label={`${title}, ${date}`}
-              onPress={() => !isSwiping.current && go.to("Result", { analysisId: id, readOnly: true })}
+              onPress={() =>
+                !isSwiping.current && go.to("Result", { analysisId: id, readOnly: true })
+              }
               className="gap-2"
             >
               {heading(
