@@ -25,7 +25,11 @@ const openUsed = async () => {
   render(<App />);
 };
 
-beforeEach(resetPhone);
+// Animations tick on real timers here, outside `act`.
+beforeEach(() => {
+  resetPhone();
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 test("through the phone's adapters, a selfie becomes a palette and a link in the real sheet", async () => {
   phone.photo = phonePhoto();

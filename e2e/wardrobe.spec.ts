@@ -27,6 +27,7 @@ test("an item's draft, notes and photo are kept, and survive a backup into an em
   page,
   selfie,
 }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
   await app.openUsed();
   await app.tab("Capsule");
   await app.tap("Add own item");

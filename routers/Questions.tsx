@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { AskDialog } from "../components/AskDialog";
 import { AskContext } from "../hooks/useAsk";
@@ -6,29 +6,37 @@ import type { Ask } from "../hooks/useAsk";
 
 /** Shows the one dialog that any screen may have open. */
 export function Questions({ children }: { children: ReactNode }): ReactElement {
-  const [dialog, setDialog] = useState<ComponentProps<typeof AskDialog> & { id: number }>();
-  const asked = useRef({ count: 0, isOpen: false }).current;
+  const [question, setQuestion] = useState<ComponentProps<typeof AskDialog>["question"]>();
+  const asker = useRef<{ resolve(answer: boolean | null): void; answer?: boolean | null }>(null);
   const ask = useCallback<Ask>(
-    async question => {
-      if (asked.isOpen) {
-        return null;
-      }
-      asked.isOpen = true;
-      const answer = await new Promise<boolean | null>(onAnswer =>
-        setDialog({ question, onAnswer, id: ++asked.count }),
-      );
-      asked.isOpen = false;
-      setDialog(undefined);
-      return answer;
-    },
-    [asked],
+    asked =>
+      new Promise(resolve => {
+        if (asker.current) {
+          resolve(null);
+        } else {
+          asker.current = { resolve };
+          setQuestion(asked);
+        }
+      }),
+    [],
   );
+
+  // The asker hears only once the dialog has unmounted, or its next toast would go down with it.
+  useEffect(() => {
+    if (!question && asker.current?.answer !== undefined) {
+      asker.current.resolve(asker.current.answer);
+      asker.current = null;
+    }
+  }, [question]);
+
+  const onAnswer = (answer: boolean | null): void => {
+    asker.current!.answer = answer;
+    setQuestion(undefined);
+  };
   return (
     <AskContext value={ask}>
       {children}
-      {dialog && (
-        <AskDialog key={dialog.id} question={dialog.question} onAnswer={dialog.onAnswer} />
-      )}
+      {question && <AskDialog question={question} onAnswer={onAnswer} />}
     </AskContext>
   );
 }

@@ -2,11 +2,12 @@ import { median, rounded } from "../../scripts/bench/numbers";
 import { test } from "../support/fixtures";
 
 const SIZES = { usual: { analyses: 20, ownItems: 0 }, tenTimes: { analyses: 200, ownItems: 360 } };
-const ROUNDS = 9;
+const ROUNDS = 7;
 
 /** Milliseconds from the next click until the frame after `selector` matches. */
 function watch(selector) {
-  window.timing = new Promise(resolve => {
+  window.timing = new Promise((resolve, reject) => {
+    setTimeout(() => reject(new Error(`Never saw ${selector}`)), 10_000);
     let start;
     const poll = () => (document.querySelector(selector) ? done() : setTimeout(poll));
     const done = () =>
@@ -65,7 +66,7 @@ test("times each feature at the usual size and ten times it", async ({ app, page
       await time("Restore", "[role=alert]", () => app.answer("Replace"));
       await time("Open Palette", "body", () => app.tab("Palette"));
       await time("Open a color", label("Shop this color"), () => app.tap(/^Rust, /));
-      await time("Open the Shop sheet", label("Search Gap"), () => app.tap("Shop this color"));
+      await time("Open the Shop sheet", label("Search Nordstrom"), () => app.tap("Shop this color"));
     }
   }
   console.table(

@@ -99,7 +99,7 @@ export function ShopScreen({ route: { params: request } }: ScreenProps<"Shop">):
         data={shopsFor(category, region, department, prefs)}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={30}
+        initialNumToRender={10}
         ListHeaderComponent={header}
         ListEmptyComponent={<Txt className="px-4 pt-2">{t("shop.none")}</Txt>}
         ListFooterComponent={footer}
