@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useColors } from "../theme/useColors";
 import { Glyph } from "./Glyph";
+import { Hint } from "./Hint";
 import { Tap } from "./Tap";
 import { Txt } from "./Txt";
 
@@ -34,11 +35,7 @@ export function Fold({ label, hint, open, onToggle, children }: Props): ReactEle
       </Tap>
       {open && (
         <View className="gap-2 p-3">
-          {hint ? (
-            <Txt kind="small" quiet>
-              {hint}
-            </Txt>
-          ) : null}
+          <Hint text={hint} />
           {children}
         </View>
       )}

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { NamedColor } from "../domain/model/paletteColor";
 import type { Pairing } from "../domain/palette/pairings";
+import { Card } from "./Card";
 import { Tile } from "./Tile";
 import { TileGrid } from "./TileGrid";
-import { Well } from "./Well";
 
 interface Props {
   pairings: Pairing[];
@@ -14,7 +14,7 @@ interface Props {
 export function Pairings({ pairings, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Well>
+    <Card well>
       <TileGrid across={3}>
         {pairings.map(({ kind, color }) => (
           <Tile
@@ -25,6 +25,6 @@ export function Pairings({ pairings, onPress }: Props): ReactElement {
           />
         ))}
       </TileGrid>
-    </Well>
+    </Card>
   );
 }

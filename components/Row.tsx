@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { Hint } from "./Hint";
 import { Txt } from "./Txt";
 
 interface Props {
@@ -17,11 +18,7 @@ export function Row({ title, hint, color, before, after }: Props): ReactElement 
       {before}
       <View className="flex-1">
         <Txt color={color}>{title}</Txt>
-        {hint ? (
-          <Txt kind="small" quiet>
-            {hint}
-          </Txt>
-        ) : null}
+        <Hint text={hint} />
       </View>
       {after}
     </View>

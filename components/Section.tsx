@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useColors } from "../theme/useColors";
+import { Hint } from "./Hint";
 import { Txt } from "./Txt";
 
 interface Props {
@@ -17,11 +18,7 @@ export function Section({ title, hint, children }: Props): ReactElement {
         {title}
       </Txt>
       {children}
-      {hint ? (
-        <Txt kind="small" quiet>
-          {hint}
-        </Txt>
-      ) : null}
+      <Hint text={hint} />
     </View>
   );
 }

@@ -32,7 +32,7 @@ export function ToggleRow({ label, hint, value, onChange }: Props): ReactElement
           <View aria-hidden style={styles.picture}>
             <Switch
               value={value}
-              trackColor={{ true: HUES.teal, false: colors.quiet }}
+              trackColor={{ true: HUES.teal, false: colors.line }}
               {...browserLook}
             />
           </View>

@@ -1,7 +1,7 @@
 import { exportJWK, generateKeyPair, SignJWT } from "jose";
 import { listen } from "./standInModel";
 
-export const ISSUERS = {
+const ISSUERS = {
   apple: "https://appleid.apple.com",
   google: "https://accounts.google.com",
 };

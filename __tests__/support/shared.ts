@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
-export const SHARED = join(__dirname, "../../../shared");
+const SHARED = join(__dirname, "../../../shared");
 
 /** For tests on the reference data, which is not part of the repository. */
 export const testWithShared = (name, run) => {

@@ -23,5 +23,5 @@ export const signInResultSchema = z.object({
 export const analysisRequestSchema = z.object({ image: z.string() });
 
 export type Health = z.infer<typeof healthSchema>;
-export type SignInRequest = z.infer<typeof signInRequestSchema>;
+
 export type SignInResult = z.infer<typeof signInResultSchema>;

@@ -2,7 +2,7 @@ import * as z from "zod";
 import { CATEGORIES } from "../model/categories";
 import { codePoints, typedHexSchema } from "../model/fields";
 
-export const MAX_NAME = 60;
+const MAX_NAME = 60;
 export const MAX_NOTES = 500;
 
 // Each error is a text key.

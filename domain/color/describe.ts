@@ -4,7 +4,7 @@ import { toOklch } from "./convert";
 import type { Lch } from "./convert";
 
 /** Below this OKLCH chroma a color has no hue worth naming. */
-export const GRAY_CHROMA = 2.2;
+const GRAY_CHROMA = 2.2;
 
 /** Each hue word, with the OKLCH angle at which it ends. */
 const HUES = [

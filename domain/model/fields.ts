@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 export const idSchema = z.string().min(1).max(100);
-export const instantSchema = z.iso.datetime();
+export const instantSchema = z.iso.datetime({ offset: true });
 export const hexSchema = z.string().regex(/^#[0-9A-F]{6}$/);
 
 /** A hex as people type it: either case, with or without `#`. Its error is a text key. */

@@ -8,7 +8,7 @@ export const DEPARTMENTS = ["women", "men", "both"] as const;
 export const PROVIDERS = ["apple", "google"] as const;
 
 export type Style = (typeof STYLES)[number];
-export type CapsuleSize = (typeof CAPSULE_SIZES)[number];
+
 export type Interest = (typeof INTERESTS)[number];
 export type Department = (typeof DEPARTMENTS)[number];
 export type Provider = (typeof PROVIDERS)[number];

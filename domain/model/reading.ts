@@ -3,7 +3,7 @@ import type { Message } from "../message";
 import { hexSchema } from "./fields";
 import { CONTRASTS, SEASONS, SUBTYPES, UNDERTONES } from "./seasons";
 
-export const LIGHT_ISSUES = ["dim", "blownOut", "colored", "sideLit"] as const;
+const LIGHT_ISSUES = ["dim", "blownOut", "colored", "sideLit"] as const;
 export type LightIssue = (typeof LIGHT_ISSUES)[number];
 
 /** What a photo says about a person. A saved analysis holds all of it. */
@@ -29,7 +29,7 @@ export type Reading = z.infer<typeof readingSchema>;
 export type ExplainedReading = Reading & { reasons: Message[] };
 export type Coloring = Pick<Reading, "skinHex" | "eyeHex" | "hairHex">;
 
-export const CONFIDENT = 60;
+const CONFIDENT = 60;
 
 /** A doubtful reading goes to the AI model if that is allowed, and gets a banner if it is kept. */
 export function isDoubtful(reading: Pick<Reading, "confidence" | "lightIssue">): boolean {

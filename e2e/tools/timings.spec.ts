@@ -66,7 +66,9 @@ test("times each feature at the usual size and ten times it", async ({ app, page
       await time("Restore", "[role=alert]", () => app.answer("Replace"));
       await time("Open Palette", "body", () => app.tab("Palette"));
       await time("Open a color", label("Shop this color"), () => app.tap(/^Rust, /));
-      await time("Open the Shop sheet", label("Search Nordstrom"), () => app.tap("Shop this color"));
+      await time("Open the Shop sheet", label("Search Nordstrom"), () =>
+        app.tap("Shop this color"),
+      );
     }
   }
   console.table(

@@ -2,6 +2,7 @@ import { useMemo, useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Card } from "../../components/Card";
 import { ColorStrip } from "../../components/ColorStrip";
 import { Glyph } from "../../components/Glyph";
 import { Page } from "../../components/Page";
@@ -11,7 +12,6 @@ import { Segments } from "../../components/Segments";
 import { Tap } from "../../components/Tap";
 import { TextField } from "../../components/TextField";
 import { Txt } from "../../components/Txt";
-import { Well } from "../../components/Well";
 import { CONTRASTS, SUBTYPES, TYPICAL_CONTRAST_GAP } from "../../domain/model/seasons";
 import type { Contrast, Subtype } from "../../domain/model/seasons";
 import { findSubtypes } from "../../domain/palette/findSubtypes";
@@ -71,7 +71,7 @@ export function ChooseSeasonScreen(): ReactElement {
               label={t(`common.subtype.${subtype}`)}
               onPress={() => setPicked(subtype)}
             >
-              <Well>
+              <Card well>
                 <View className="flex-row items-center gap-2">
                   <Glyph name={subtype === chosen ? "radiobox-marked" : "radiobox-blank"} />
                   <Txt kind="strong" className="flex-1">
@@ -82,7 +82,7 @@ export function ChooseSeasonScreen(): ReactElement {
                 <Txt kind="small" quiet>
                   {t(`palette.character.${subtype}`)}
                 </Txt>
-              </Well>
+              </Card>
             </Tap>
           ))}
       </View>

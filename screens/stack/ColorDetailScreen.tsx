@@ -2,6 +2,7 @@ import { useMemo, useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Card } from "../../components/Card";
 import { ColorDot } from "../../components/ColorDot";
 import { Glyph } from "../../components/Glyph";
 import { Page } from "../../components/Page";
@@ -12,7 +13,6 @@ import { Section } from "../../components/Section";
 import { SwatchChoice } from "../../components/SwatchChoice";
 import { Tap } from "../../components/Tap";
 import { Txt } from "../../components/Txt";
-import { Well } from "../../components/Well";
 import { describeColor } from "../../domain/color/describe";
 import { nameColor } from "../../domain/color/names";
 import { whereToWear, whyItSuits } from "../../domain/palette/advice";
@@ -56,7 +56,7 @@ export function ColorDetailScreen({ route }: ScreenProps<"ColorDetail">): ReactE
         />
       }
     >
-      <Well>
+      <Card well>
         <View className="flex-row gap-2">
           <Tap
             label={t("palette.fabric.title")}
@@ -94,7 +94,7 @@ export function ColorDetailScreen({ route }: ScreenProps<"ColorDetail">): ReactE
         <Txt kind="small" quiet>
           {t("palette.detail.shadesHint")}
         </Txt>
-      </Well>
+      </Card>
       <Section title={t("palette.detail.why")}>
         <Txt>{whyItSuits(palette, color.hex, analysis).map(say).join(" ")}</Txt>
       </Section>

@@ -2,13 +2,13 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Image } from "react-native";
+import { Card } from "../../components/Card";
 import { ColorDot } from "../../components/ColorDot";
 import { Page } from "../../components/Page";
 import { PillButton } from "../../components/PillButton";
 import { Segments } from "../../components/Segments";
 import { TextField } from "../../components/TextField";
 import { Txt } from "../../components/Txt";
-import { Well } from "../../components/Well";
 import { describeItem } from "../../domain/capsule/describeItem";
 import { MAX_NOTES, notesSchema } from "../../domain/capsule/itemInput";
 import { STATUSES } from "../../domain/model/capsuleItem";
@@ -67,7 +67,7 @@ export function ItemDetailScreen({ route }: ScreenProps<"ItemDetail">): ReactEle
       onBack={go.back}
       footer={<PillButton icon="shopping-outline" label={t("capsule.item.shop")} onPress={shop} />}
     >
-      <Well>
+      <Card well>
         {photo && (
           <Image
             accessible
@@ -84,7 +84,7 @@ export function ItemDetailScreen({ route }: ScreenProps<"ItemDetail">): ReactEle
         <Txt kind="small" quiet>
           {[colorName, colorHex, say(describeItem(item, veganOnly))].join(" · ")}
         </Txt>
-      </Well>
+      </Card>
       <Segments
         label={t("capsule.item.status")}
         options={STATUSES}

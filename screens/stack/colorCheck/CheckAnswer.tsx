@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Card } from "../../../components/Card";
 import { Glyph } from "../../../components/Glyph";
 import { Pairings } from "../../../components/Pairings";
 import { PillButton } from "../../../components/PillButton";
@@ -9,7 +10,6 @@ import { Section } from "../../../components/Section";
 import { Tile } from "../../../components/Tile";
 import { TileGrid } from "../../../components/TileGrid";
 import { Txt } from "../../../components/Txt";
-import { Well } from "../../../components/Well";
 import { nameColor } from "../../../domain/color/names";
 import type { NamedColor } from "../../../domain/model/paletteColor";
 import { colorChecker } from "../../../domain/palette/checkColor";
@@ -40,7 +40,7 @@ export function CheckAnswer({ palette, hex }: { palette: Palette; hex: string })
   );
   return (
     <>
-      <Well>
+      <Card well>
         <View aria-live="polite" className="gap-1">
           <View className="flex-row items-center gap-2">
             <Glyph name={ICONS[verdict]} size={28} />
@@ -59,7 +59,7 @@ export function CheckAnswer({ palette, hex }: { palette: Palette; hex: string })
             onPress={() => open(nearest)}
           />
         </TileGrid>
-      </Well>
+      </Card>
       <View className="gap-2">
         {verdict !== "away" && (
           <PillButton label={t("shop.thisColor")} onPress={() => go.to("Shop", { color })} />

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Bullets } from "../../../components/Bullets";
+import { Card } from "../../../components/Card";
 import { ColorStrip } from "../../../components/ColorStrip";
 import { LinkRow } from "../../../components/LinkRow";
 import { Notice } from "../../../components/Notice";
@@ -11,7 +12,6 @@ import { Section } from "../../../components/Section";
 import { Tile } from "../../../components/Tile";
 import { TileGrid } from "../../../components/TileGrid";
 import { Txt } from "../../../components/Txt";
-import { Well } from "../../../components/Well";
 import { isDoubtful } from "../../../domain/model/reading";
 import { useAppDispatch } from "../../../hooks/useAppDispatch";
 import { useAppSelector } from "../../../hooks/useAppSelector";
@@ -79,7 +79,7 @@ export function ResultScreen({ route }: ScreenProps<"Result">): ReactElement {
       <ColorStrip colors={rows.filter(row => row.analysisId === analysisId)} />
       {skinHex && eyeHex && hairHex && undertone && (
         <Section title={t("app.result.coloring")}>
-          <Well>
+          <Card well>
             <TileGrid across={3}>
               <Tile color={{ name: t("app.result.skin"), hex: skinHex }} note={skinHex} />
               <Tile color={{ name: t("app.result.eyes"), hex: eyeHex }} note={eyeHex} />
@@ -91,7 +91,7 @@ export function ResultScreen({ route }: ScreenProps<"Result">): ReactElement {
                 contrast: t(`common.contrast.${analysis.contrast}`),
               })}
             </Txt>
-          </Well>
+          </Card>
           {measured && !readOnly && <HairCorrection analysis={measured} />}
         </Section>
       )}

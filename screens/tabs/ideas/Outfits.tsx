@@ -5,7 +5,6 @@ import { ColorDot } from "../../../components/ColorDot";
 import { PillButton } from "../../../components/PillButton";
 import { Tap } from "../../../components/Tap";
 import { Txt } from "../../../components/Txt";
-import { Well } from "../../../components/Well";
 import type { IdeasCache } from "../../../domain/model/ideas";
 import { useAppSelector } from "../../../hooks/useAppSelector";
 import { useGo } from "../../../hooks/useGo";
@@ -30,7 +29,7 @@ export function Outfits({ outfits }: Pick<IdeasCache, "outfits">): ReactElement 
           <Txt kind="strong" role="heading">
             {title}
           </Txt>
-          <Well>
+          <Card well>
             {itemIds
               .flatMap(itemId => capsule.find(({ id }) => id === itemId) ?? [])
               .map(item => (
@@ -46,7 +45,7 @@ export function Outfits({ outfits }: Pick<IdeasCache, "outfits">): ReactElement 
                   </Txt>
                 </Tap>
               ))}
-          </Well>
+          </Card>
         </Card>
       ))}
     </>
