@@ -35,10 +35,10 @@ export function Tap({
       void result.finally(() => (isBusy.current = false));
     }
   };
-  // A browser presses only buttons with the space bar, but people expect it of switches and choices too.
+  // react-native-web leaves out the space bar on switches and choices, and Enter on links.
   const keys = role !== "button" && {
     onKeyDown(event: { key: string; preventDefault(): void }) {
-      if (event.key === " " && role !== "link") {
+      if (event.key === (role === "link" ? "Enter" : " ")) {
         event.preventDefault();
         press();
       }
