@@ -114,3 +114,11 @@ test("no row nears 2 MB with a large history, and a mark rewrites one page", asy
   await flush(again);
   expect(set.mock.calls.map(([key]) => key.split(":")[1])).toEqual(["page", "index"]);
 });
+
+test("Delete all data also lets go of what was read at launch", async () => {
+  const store = await launch((await usedStore()).services);
+  const readAtLaunch = () => store.dispatch((_dispatch, _getState, { vault }) => vault.data);
+  expect(readAtLaunch().analyses).toHaveLength(1);
+  await store.dispatch(deleteAllData());
+  expect(readAtLaunch()).toBeNull();
+});

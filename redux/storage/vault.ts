@@ -28,7 +28,7 @@ interface Page {
 export type ReadProblem = "unreadable" | "damaged" | "newer";
 
 export interface Vault {
-  /** Null on a fresh install. */
+  /** What was read at launch. Null on a fresh install, and once erased. */
   data: SavedData | null;
   /** Saves are applied in the order asked. Rejects if this one did not take. */
   save(data: SavedData): Promise<void>;
@@ -106,7 +106,7 @@ function vaultOver(
     pages = next;
   }
 
-  return {
+  const vault: Vault = {
     data: found?.data ?? null,
     save: data =>
       inTurn(async () => {
@@ -118,6 +118,7 @@ function vaultOver(
       }),
     erase: () =>
       inTurn(async () => {
+        vault.data = null;
         await writeIndex({ values: {}, pages: {} });
         pages = {};
         await storage.remove((await storage.keys()).filter(key => key !== INDEX));
@@ -126,6 +127,7 @@ function vaultOver(
         lastIndex = null;
       }),
   };
+  return vault;
 }
 
 /** Nothing can be written except through the vault, and there is no vault until a read succeeds. */
