@@ -16,3 +16,11 @@ export function minBy<T>(items: readonly T[], cost: (item: T, index: number) => 
   const costs = items.map(cost);
   return items[costs.indexOf(Math.min(...costs))];
 }
+
+/** Lowest rank first. Equal items keep their order, which Hermes's own sort does not promise. */
+export function sortBy<T>(items: readonly T[], rank: (item: T) => number): T[] {
+  return items
+    .map((item, index) => ({ item, index, place: rank(item) }))
+    .sort((a, b) => a.place - b.place || a.index - b.index)
+    .map(({ item }) => item);
+}

@@ -9,8 +9,8 @@ import { makePalette } from "../domain/palette/makePalette";
 import type { Palette } from "../domain/palette/makePalette";
 import type { RootState } from "./rootReducer";
 
-/** The default cache would keep the results for deleted data in memory. */
 const derive = createSelector.withTypes<RootState>();
+/** The default cache would keep the results for deleted data in memory. */
 const LATEST = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
 export const selectActiveId = (state: RootState): string | null =>

@@ -13,10 +13,8 @@ import { sampleHair } from "./sampleHair";
 import { sampleSkin } from "./sampleSkin";
 import { sampleSurroundings } from "./sampleSurroundings";
 import { tintGap, tintOf } from "./samples";
-import type { Sample } from "./samples";
 
 export type Measurement = Coloring & Pick<Reading, "hairSource" | "lightIssue" | "lightDoubt">;
-export type Regions = Record<"skin" | "iris" | "eyeWhite" | "hair", Sample[]>;
 
 /** Even very pale or very deep skin is far from gray, so only a monochrome photo is this close. */
 const MIN_SKIN_TINT = 0.06;
@@ -45,8 +43,8 @@ function hexKeepingHue(color: Linear): string {
   );
 }
 
-/** Skin, eye and hair colors as they would be in neutral light, and where each was read. */
-export function measure(pixels: Pixels, face: Face): Measurement & { regions: Regions } {
+/** Skin, eye and hair colors as they would be in neutral light. */
+export function measure(pixels: Pixels, face: Face): Measurement {
   const skinSamples = sampleSkin(pixels, face);
   const eyes = sampleEyes(pixels, face);
   if (skinSamples.kept.length === 0 || eyes.iris.length === 0 || eyes.opening < CLOSED) {
@@ -79,6 +77,5 @@ export function measure(pixels: Pixels, face: Face): Measurement & { regions: Re
     eyeHex: linearToHex(corrected(meanOf(eyes.iris))),
     hairHex: linearToHex(corrected(meanOf(hair.kept))),
     hairSource: hair.source,
-    regions: { skin: skinSamples.kept, iris: eyes.iris, eyeWhite: eyes.white, hair: hair.kept },
   };
 }

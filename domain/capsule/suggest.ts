@@ -4,7 +4,7 @@ import { CATEGORIES } from "../model/categories";
 import type { Category } from "../model/categories";
 import type { Group, Swatch } from "../model/paletteColor";
 import type { Preferences } from "../model/profile";
-import { minBy } from "../numbers";
+import { minBy, sortBy } from "../numbers";
 import { seeded } from "../random";
 import { chooseDesigns } from "./chooseDesigns";
 import type { Design } from "./design";
@@ -85,10 +85,7 @@ export function suggest(
     size,
     kept.map(item => item.colorGroup),
   );
-  const byPlainness = slots
-    .map((slot, i) => ({ slot, place: i / slots.length - plainness(slot) }))
-    .sort((a, b) => a.place - b.place)
-    .map(({ slot }) => slot);
+  const byPlainness = sortBy(slots, slot => -plainness(slot));
   const groupOf = (slot: Slot): Group => {
     const rank = byPlainness.indexOf(slot);
     return rank < groups.neutral

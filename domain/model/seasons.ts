@@ -22,6 +22,10 @@ export function seasonOf(subtype: Subtype): Season {
   return SEASONS[Math.floor(SUBTYPES.indexOf(subtype) / 3)];
 }
 
+export function isWarm(subtype: Subtype): boolean {
+  return ["spring", "autumn"].includes(seasonOf(subtype));
+}
+
 export const UNDERTONES = ["warm", "cool", "neutral"] as const;
 export type Undertone = (typeof UNDERTONES)[number];
 

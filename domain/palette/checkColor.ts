@@ -3,7 +3,7 @@ import type { Lab } from "../color/convert";
 import { message } from "../message";
 import type { Message } from "../message";
 import type { NamedColor } from "../model/paletteColor";
-import { minBy } from "../numbers";
+import { lerp, minBy, sortBy } from "../numbers";
 import { differences } from "./differences";
 import { keepAway } from "./extras";
 import { allColors } from "./makePalette";
@@ -26,7 +26,7 @@ const GOOD = 7.5;
 /** Three points on the way between two colors, turning through the hues rather than through gray. */
 function between(a: Lab, b: Lab): Lab[] {
   return [0.25, 0.5, 0.75].map(share => {
-    const mix = (from: number, to: number): number => from + (to - from) * share;
+    const mix = (from: number, to: number): number => lerp(from, to, share);
     const chroma = mix(Math.hypot(a.a, a.b), Math.hypot(b.a, b.b));
     const scale = Math.min(1.15, chroma / (Math.hypot(mix(a.a, b.a), mix(a.b, b.b)) || 1));
     return { mode: "lab65", l: mix(a.l, b.l), a: mix(a.a, b.a) * scale, b: mix(a.b, b.b) * scale };
@@ -38,11 +38,9 @@ function rangeOf(palette: Palette): Lab[] {
   const colors = allColors(palette).map(({ hex }) => ({ hex, lab: toLab(hex) }));
   const neighbors = (pool: Lab[]): Lab[] =>
     pool.flatMap(lab =>
-      pool
-        .map(other => ({ other, gap: deltaE(lab, other) }))
-        .sort((a, b) => a.gap - b.gap)
+      sortBy(pool, other => deltaE(lab, other))
         .slice(1, 3)
-        .flatMap(({ other }) => between(lab, other)),
+        .flatMap(other => between(lab, other)),
     );
   const labs = colors.map(({ lab }) => lab);
   return [

@@ -1,6 +1,6 @@
 import { hueTurn, toLch } from "../color/convert";
 import type { Lch } from "../color/convert";
-import { seasonOf } from "../model/seasons";
+import { isWarm } from "../model/seasons";
 import { allColors } from "./makePalette";
 import type { Palette } from "./makePalette";
 
@@ -26,7 +26,7 @@ export function differences(palette: Palette, hex: string, nearestHex: string): 
   const span = (axis: "l" | "c"): number[] =>
     family.map(other => other[axis]).sort((a, b) => a - b);
   const [levels, chromas] = [span("l"), span("c")];
-  const isWarmSeason = ["spring", "autumn"].includes(seasonOf(palette.subtype));
+  const isWarmSeason = isWarm(palette.subtype);
   const tests: [Way, boolean][] = [
     ["cooler", isWarmSeason && warmthOf(color) < Math.min(0.3, warmthOf(nearest) + 0.3)],
     ["warmer", !isWarmSeason && warmthOf(color) > 0.6],

@@ -1,4 +1,4 @@
-import { seasonOf, SUBTYPES } from "../model/seasons";
+import { isWarm, SUBTYPES } from "../model/seasons";
 import type { Subtype } from "../model/seasons";
 
 const ALIASES: Record<string, string> = {
@@ -14,7 +14,7 @@ const ALIASES: Record<string, string> = {
 /** "Warm" and "Cool" both mean True, but only of the seasons that are so. */
 function wordsOf(subtype: Subtype): string[] {
   const words = subtype.toLowerCase().split(" ");
-  const temperature = ["spring", "autumn"].includes(seasonOf(subtype)) ? "warm" : "cool";
+  const temperature = isWarm(subtype) ? "warm" : "cool";
   return [
     ...words,
     ...Object.keys(ALIASES).filter(alias => words.includes(ALIASES[alias])),

@@ -4,7 +4,7 @@ import { GROUPS } from "../model/paletteColor";
 import type { NamedColor, Swatch } from "../model/paletteColor";
 import { seasonOf, TYPICAL_CONTRAST_GAP } from "../model/seasons";
 import type { Subtype } from "../model/seasons";
-import { lerp, ramp } from "../numbers";
+import { lerp, ramp, sortBy } from "../numbers";
 import { BASE_PALETTES } from "./basePalettes";
 import { SUBTYPE_STYLES } from "./subtypeStyles";
 
@@ -68,7 +68,7 @@ export function makePalette(subtype: Subtype, contrastGap: number): Palette {
     subtype,
     contrastGap,
     colors: main.map(draft => ({ group: draft.group, ...adjust(draft) })),
-    more: more.sort((a, b) => wheel(a) - wheel(b)).map(adjust),
+    more: sortBy(more, wheel).map(adjust),
   };
 }
 

@@ -2,6 +2,7 @@ import { CATEGORIES } from "../model/categories";
 import type { ShopCategory } from "../model/categories";
 import type { Department } from "../model/profile";
 import type { Condition, OwnShop, ShopPrefs } from "../model/shopPrefs";
+import { sortBy } from "../numbers";
 import type { Region } from "./regions";
 import { RETAILERS } from "./retailers";
 import type { Retailer, Site } from "./retailers";
@@ -24,23 +25,14 @@ function fromOwn(shop: OwnShop): Shop {
   };
 }
 
-/** Every shop for a region, hidden ones too: pinned, then the user's own, then by evidence. */
+/** Every shop for a region, hidden ones too: the user's own, then by evidence. */
 export function shopsIn(region: Region | null, prefs: ShopPrefs): Shop[] {
   const bundled = RETAILERS.flatMap(({ sites, international, ...retailer }): Shop[] => {
     const site = sites.find(candidate => candidate.region === (region ?? international));
     return site ? [{ ...retailer, ...site }] : [];
   });
-  const rank = ({ id, grade }: Shop): number =>
-    (prefs.pinned.includes(id) ? 0 : 10) + { own: 0, A: 1, B: 1, C: 2 }[grade];
-  return stableSort([...prefs.own.map(fromOwn), ...bundled], rank);
-}
-
-/** Hermes does not promise that equal items keep their order. */
-function stableSort(shops: Shop[], rank: (shop: Shop) => number): Shop[] {
-  return shops
-    .map((shop, index) => ({ shop, place: rank(shop) * shops.length + index }))
-    .sort((a, b) => a.place - b.place)
-    .map(({ shop }) => shop);
+  const rank = ({ grade }: Shop): number => ({ own: 0, A: 1, B: 1, C: 2 })[grade];
+  return sortBy([...prefs.own.map(fromOwn), ...bundled], rank);
 }
 
 /** The shops to offer for one search. */
@@ -59,7 +51,7 @@ export function shopsFor(
       !(shop.womenOnly && department === "men"),
   );
   const leads = isMakeup ? "beauty" : prefs.condition === "secondhand" ? "secondhand" : null;
-  return stableSort(shops, ({ id, kind, grade }) =>
+  return sortBy(shops, ({ id, kind, grade }) =>
     prefs.pinned.includes(id) ? 0 : grade === "C" ? 3 : kind === leads || grade === "own" ? 1 : 2,
   );
 }

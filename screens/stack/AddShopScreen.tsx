@@ -51,10 +51,9 @@ export function AddShopScreen(): ReactElement {
         `shop.add.problem.${learned.problem}`,
       ),
     }),
-    ...(stage !== "saved" &&
-      own.some(other => other.searchUrlTemplate === shop?.searchUrlTemplate) && {
-        address: t("shop.add.problem.known"),
-      }),
+    ...(own.some(other => other.searchUrlTemplate === shop?.searchUrlTemplate) && {
+      address: t("shop.add.problem.known"),
+    }),
     ...(own.length >= MAX_OWN_SHOPS && {
       address: t("shop.add.problem.tooMany", { max: MAX_OWN_SHOPS }),
     }),

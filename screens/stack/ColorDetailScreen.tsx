@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Card } from "../../components/Card";
 import { ColorDot } from "../../components/ColorDot";
 import { Glyph } from "../../components/Glyph";
+import { Hint } from "../../components/Hint";
 import { Page } from "../../components/Page";
 import { Pairings } from "../../components/Pairings";
 import { PillButton } from "../../components/PillButton";
@@ -91,9 +92,7 @@ export function ColorDetailScreen({ route }: ScreenProps<"ColorDetail">): ReactE
           value={color.hex}
           onChange={setColor}
         />
-        <Txt kind="small" quiet>
-          {t("palette.detail.shadesHint")}
-        </Txt>
+        <Hint text={t("palette.detail.shadesHint")} />
       </Card>
       <Section title={t("palette.detail.why")}>
         <Txt>{whyItSuits(palette, color.hex, analysis).map(say).join(" ")}</Txt>

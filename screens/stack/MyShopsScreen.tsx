@@ -33,8 +33,8 @@ export function MyShopsScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { region, department } = useShopper();
   const prefs = useAppSelector(state => state.shops);
-  // Rows keep their place here when pinned, so that none moves under the finger.
-  const shops = shopsIn(region, { ...prefs, pinned: [] });
+
+  const shops = shopsIn(region, prefs);
 
   async function remove({ id, name }: Shop): Promise<void> {
     if (await ask({ ...t("shop.mine.remove", { name, returnObjects: true }), danger: true })) {

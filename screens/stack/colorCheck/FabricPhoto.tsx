@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { Image, View } from "react-native";
 import type { GestureResponderEvent } from "react-native";
 import { Glyph } from "../../../components/Glyph";
+import { Hint } from "../../../components/Hint";
 import { Notice } from "../../../components/Notice";
 import { PillButton } from "../../../components/PillButton";
 import { Segments } from "../../../components/Segments";
-import { Txt } from "../../../components/Txt";
 import type { Pixels, Point } from "../../../domain/color/pixels";
 import { clamp } from "../../../domain/numbers";
 import { readFabric } from "../../../domain/palette/readFabric";
@@ -87,9 +87,9 @@ export function FabricPhoto({ uri, pixels, onColor }: Props): ReactElement {
       {"problem" in reading ? (
         <Notice warning text={t(`palette.check.problem.${reading.problem}`)} />
       ) : (
-        <Txt kind="small" quiet>
-          {t(taps.white ? "palette.check.corrected" : `palette.check.tapHint.${target}`)}
-        </Txt>
+        <Hint
+          text={t(taps.white ? "palette.check.corrected" : `palette.check.tapHint.${target}`)}
+        />
       )}
       {taps.white && (
         <PillButton

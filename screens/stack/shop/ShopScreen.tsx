@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { ColorDot } from "../../../components/ColorDot";
 import { GlyphButton } from "../../../components/GlyphButton";
+import { Hint } from "../../../components/Hint";
 import { Notice } from "../../../components/Notice";
 import { Overlay } from "../../../components/Overlay";
 import { PillButton } from "../../../components/PillButton";
@@ -69,9 +70,7 @@ export function ShopScreen({ route: { params: request } }: ScreenProps<"Shop">):
   );
   const footer = (
     <View className="gap-2 p-4">
-      <Txt kind="small" quiet>
-        {t("shop.homeHint")}
-      </Txt>
+      <Hint text={t("shop.homeHint")} />
       <PillButton
         kind="outlined"
         label={t("shop.mine.addOrChange")}
